@@ -1,0 +1,56 @@
+const { readdirSync } = require('node:fs')
+const { parse } = require('node:path')
+
+// A file in src/test/standIns replaces the package it is named after; "+" stands for "/".
+const standIns = Object.fromEntries(
+    readdirSync(`${__dirname}/src/test/standIns`).map((file) => [
+        `^${parse(file).name.replaceAll('+', '/')}$`,
+        `<rootDir>/src/test/standIns/${file}`,
+    ]),
+)
+
+const UNCOMPILED_PACKAGES = [
+    '@?expo',
+    '@?react-native',
+    '@react-navigation',
+    '@maplibre',
+    '@rapideditor',
+    'standard-navigation',
+    'which-polygon',
+]
+const transformIgnorePatterns = [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+]
+const PLATFORM_FREE = ['src/utils', 'src/i18n', 'src/plugins', 'scripts']
+
+const phone = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: PLATFORM_FREE.map((path) => `<rootDir>/${path}/`),
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    moduleNameMapper: standIns,
+    setupFilesAfterEnv: ['<rootDir>/src/test/setUpPhone.ts'],
+    transformIgnorePatterns,
+})
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            displayName: 'pure',
+            roots: PLATFORM_FREE.map((path) => `<rootDir>/${path}`),
+            transform: {
+                '\\.m?[jt]sx?$': [
+                    'babel-jest',
+                    { presets: ['babel-preset-expo'] },
+                ],
+            },
+            setupFiles: ['<rootDir>/src/test/seedProperties.ts'],
+            transformIgnorePatterns,
+        },
+        phone('android'),
+        phone('ios'),
+    ],
+}
