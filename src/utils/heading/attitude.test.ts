@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { heldPhone, samplesOf } from '../../test/heldPhone'
 import {
     attitudeFromEuler,
+    inScreenAxes,
     magneticHeadingDeg,
     shortestTurnDeg,
     smoothedAttitude,
@@ -84,6 +85,11 @@ it("turns a browser's angles, which count anticlockwise, into the heading", () =
             },
         ),
     )
+})
+
+it('follows the top of a page that has turned to landscape', () => {
+    const turnedLeft = heldPhone({ heading: 40, pitch: 30, spin: 90 })
+    expect(errorDeg(inScreenAxes(turnedLeft, 90), 40)).toBeLessThan(0.01)
 })
 
 it('smooths readings on both sides of north to north, not south', () => {

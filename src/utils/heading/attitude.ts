@@ -9,9 +9,12 @@ export interface Attitude {
     readonly field: Vector
 }
 
-export interface AttitudeSample extends Attitude {
+export interface AttitudeReading extends Attitude {
     /** The field's strength in microtesla, which a browser does not tell. */
     readonly strengthUT: number | null
+}
+
+export interface AttitudeSample extends AttitudeReading {
     readonly timeMs: number
 }
 
@@ -89,6 +92,21 @@ export function attitudeFromEuler(
             z: sinA * sinG - cosA * cosG * sinB,
         },
     }
+}
+
+/** The same attitude in the axes of a page that has turned with the phone, anticlockwise. */
+export function inScreenAxes(
+    { up, field }: Attitude,
+    screenAngleDeg: number,
+): Attitude {
+    const sin = Math.sin(screenAngleDeg * RADIANS_PER_DEGREE)
+    const cos = Math.cos(screenAngleDeg * RADIANS_PER_DEGREE)
+    const turn = ({ x, y, z }: Vector) => ({
+        x: x * cos - y * sin,
+        y: x * sin + y * cos,
+        z,
+    })
+    return { up: turn(up), field: turn(field) }
 }
 
 /** The turn from one direction to another the short way, -180 to 180, clockwise positive. */
