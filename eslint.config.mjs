@@ -110,7 +110,7 @@ export default defineConfig(
     {
         files: UNTYPED_FILES,
         extends: [tseslint.configs.disableTypeChecked],
-        languageOptions: { globals: globals.node },
+        languageOptions: { globals: { ...globals.node, ...globals.browser } },
         // Tests load modules again to stand for a restart of the app.
         rules: { '@typescript-eslint/no-require-imports': 'off' },
     },

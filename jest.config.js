@@ -23,12 +23,29 @@ const transformIgnorePatterns = [
 ]
 const PLATFORM_FREE = ['src/utils', 'src/i18n', 'src/plugins', 'scripts']
 
+const babel = (caller) => ({
+    '\\.m?[jt]sx?$': [
+        'babel-jest',
+        {
+            presets: ['babel-preset-expo'],
+            plugins: ['@babel/plugin-transform-dynamic-import'],
+            caller,
+        },
+    ],
+})
+
 const phone = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: PLATFORM_FREE.map((path) => `<rootDir>/${path}/`),
+    transform: babel({
+        name: 'metro',
+        bundler: 'jest',
+        platform,
+        supportsReactCompiler: true,
+    }),
     resolver: 'react-native-reanimated/jest/resolver.js',
     moduleNameMapper: standIns,
     setupFilesAfterEnv: ['<rootDir>/src/test/setUpPhone.ts'],
@@ -41,12 +58,7 @@ module.exports = {
         {
             displayName: 'pure',
             roots: PLATFORM_FREE.map((path) => `<rootDir>/${path}`),
-            transform: {
-                '\\.m?[jt]sx?$': [
-                    'babel-jest',
-                    { presets: ['babel-preset-expo'] },
-                ],
-            },
+            transform: babel({ name: 'babel-jest' }),
             setupFiles: ['<rootDir>/src/test/seedProperties.ts'],
             transformIgnorePatterns,
         },

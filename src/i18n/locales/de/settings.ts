@@ -1,0 +1,37 @@
+export const settings = {
+    display: 'Anzeige',
+    theme: 'Design',
+    themes: {
+        LIGHT: 'Hell',
+        DARK: 'Dunkel',
+        FOREST: 'Wald',
+        DESERT: 'Wüste',
+        HIGH_CONTRAST: 'Hoher Kontrast',
+    },
+    units: 'Einheiten',
+    unitSystems: { METRIC: 'Metrisch', IMPERIAL: 'Imperial' },
+    northRef: 'Nordbezug',
+    northRefs: { MAGNETIC: 'Magnetisch', TRUE: 'Geografisch' },
+    formats: 'Formate',
+    coordFormat: 'Koordinatenformat',
+    dateFormat: 'Datumsformat',
+    timeFormat: 'Zeitformat',
+    timeFormats: { H24: '24 h', H12: '12 h' },
+    stamp: 'Stempel',
+    stampHint:
+        'Eine ausgeschaltete Zeile fehlt auch in den Metadaten des Fotos und in Exporten.',
+    fields: {
+        coords: 'Koordinaten',
+        altitude: 'Höhe',
+        address: 'Adresse',
+        datetime: 'Datum und Uhrzeit',
+        direction: 'Blickrichtung',
+        note: 'Notiz',
+    },
+    stampPosition: 'Stempelposition',
+    corners: { BOTTOM_LEFT: 'Unten links', BOTTOM_RIGHT: 'Unten rechts' },
+    photos: 'Fotos',
+    saveToLibrary: 'In der Mediathek speichern',
+    saveToLibraryHint:
+        'Eine zweite Kopie, die bleibt, wenn du das Foto hier löschst.',
+}

@@ -1,0 +1,37 @@
+export const settings = {
+    display: 'Display',
+    theme: 'Theme',
+    themes: {
+        LIGHT: 'Light',
+        DARK: 'Dark',
+        FOREST: 'Forest',
+        DESERT: 'Desert',
+        HIGH_CONTRAST: 'High-contrast',
+    },
+    units: 'Units',
+    unitSystems: { METRIC: 'Metric', IMPERIAL: 'Imperial' },
+    northRef: 'North reference',
+    northRefs: { MAGNETIC: 'Magnetic', TRUE: 'True' },
+    formats: 'Formats',
+    coordFormat: 'Coordinate format',
+    dateFormat: 'Date format',
+    timeFormat: 'Time format',
+    timeFormats: { H24: '24h', H12: '12h' },
+    stamp: 'Stamp',
+    stampHint:
+        'A line that is off is also left out of the photo’s metadata and of exports.',
+    fields: {
+        coords: 'Coordinates',
+        altitude: 'Altitude',
+        address: 'Address',
+        datetime: 'Date and time',
+        direction: 'Direction of the lens',
+        note: 'Note',
+    },
+    stampPosition: 'Stamp position',
+    corners: { BOTTOM_LEFT: 'Bottom-left', BOTTOM_RIGHT: 'Bottom-right' },
+    photos: 'Photos',
+    saveToLibrary: 'Save to device library',
+    saveToLibraryHint:
+        'A second copy, which stays if you delete the photo here.',
+}

@@ -1,0 +1,4 @@
+import { system } from '../phone/system'
+
+export const getLocales = () =>
+    system.languages.map((languageCode) => ({ languageCode }))

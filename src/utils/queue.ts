@@ -1,0 +1,9 @@
+/** Returns a function that runs jobs one at a time, in the order given. A failed job stops nothing. */
+export function createQueue() {
+    let last: Promise<unknown> = Promise.resolve()
+    return <T>(job: () => Promise<T>): Promise<T> => {
+        const result = last.then(job)
+        last = result.catch(() => undefined)
+        return result
+    }
+}
