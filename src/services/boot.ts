@@ -1,0 +1,4 @@
+// Runs at every start of the process, also when the system starts it with no screen.
+import { startTranslations } from '../i18n/i18n'
+
+startTranslations()

@@ -1,0 +1,69 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import type { FileData, Files } from './types'
+
+const rootOf = (path: string) =>
+    path.startsWith('cache/') ? Paths.cache : Paths.document
+const fileAt = (path: string) => new File(rootOf(path), path)
+const folderAt = (path: string) => new Directory(rootOf(path), path)
+
+function fileToWrite(path: string): File {
+    const file = fileAt(path)
+    file.parentDirectory.create({ intermediates: true, idempotent: true })
+    return file
+}
+
+/** Much of expo-file-system is synchronous and throws; callers get a rejection either way. */
+const promised = <T>(step: () => T | Promise<T>) => Promise.resolve().then(step)
+
+async function put(path: string, data: FileData, append: boolean) {
+    const file = fileToWrite(path)
+    const sizeBefore = append && file.exists ? file.size : 0
+    await file.write(data, { append })
+    // Android writes bytes with one channel call, which stops short on a full disk without an error.
+    if (typeof data !== 'string' && file.size !== sizeBefore + data.length) {
+        throw new Error(`Only a part of ${path} was written`)
+    }
+}
+
+export const files: Files = {
+    size: (path) =>
+        promised(() => {
+            const file = fileAt(path)
+            return file.exists ? file.size : null
+        }),
+    readText: (path) => fileAt(path).text(),
+    readBytes: (path) => fileAt(path).bytes(),
+    write: (path, data) => put(path, data, false),
+    append: (path, data) => put(path, data, true),
+    openWriter: async (path) => {
+        await put(path, '', false)
+        return {
+            write: (bytes) => put(path, bytes, true),
+            close: () => Promise.resolve(),
+        }
+    },
+    move: (from, to) => files.adopt(fileAt(from).uri, to),
+    adopt: (uri, path) =>
+        promised(() =>
+            new File(uri).move(fileToWrite(path), { overwrite: true }),
+        ),
+    remove: (path) =>
+        promised(() => {
+            const file = fileAt(path)
+            if (file.exists) file.delete()
+        }),
+    removeFolder: (path) =>
+        promised(() => {
+            const folder = folderAt(path)
+            if (folder.exists) folder.delete()
+        }),
+    list: (path) =>
+        promised(() => {
+            const folder = folderAt(path)
+            return folder.exists ? folder.list().map((entry) => entry.name) : []
+        }),
+    openUri: (path) =>
+        promised(() => ({ uri: fileAt(path).uri, release: () => undefined })),
+    sha256: (path) => fileAt(path).digest('SHA-256'),
+    freeBytes: () => promised(() => Paths.availableDiskSpace),
+}
