@@ -1,0 +1,2 @@
+import './src/services/boot'
+import 'expo-router/entry'
