@@ -2,6 +2,7 @@ import { barometricAltitudeM } from './barometricAltitude'
 import {
     type GpsSample,
     smoothGps,
+    STILL_BELOW_MS,
     USUAL_ACCURACY_M,
 } from './estimate/gpsHeight'
 import { extendLeg, type Leg, reachOf, startLeg } from './estimate/legs'
@@ -111,11 +112,12 @@ export class AscentTracker {
     }
 
     add(point: AltitudePoint): void {
-        const { timeS, gpsAltM, gpsAccuracyM, pressureHpa } = point
+        const { timeS, gpsAltM, gpsAccuracyM, speedMs, pressureHpa } = point
         this.points.push(point)
         if (gpsAltM !== null) {
             const accuracyM = gpsAccuracyM ?? USUAL_ACCURACY_M
-            this.fixes.push({ timeS, heightM: gpsAltM, accuracyM })
+            const isStill = speedMs !== null && speedMs < STILL_BELOW_MS
+            this.fixes.push({ timeS, heightM: gpsAltM, accuracyM, isStill })
         }
         if (pressureHpa !== null)
             this.addPressure({

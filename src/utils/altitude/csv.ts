@@ -30,7 +30,7 @@ type Column = (typeof COLUMNS)[number]
 const HEIGHT_COLUMNS = ['gps_alt_m', 'pressure_hpa']
 const DELIMITERS = [',', ';', '\t', '|']
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i
-const NO_VALUE = /^(|-|na|n\/a|#n\/a|nan|null|none)$/i
+const NO_VALUE = /^(-|na|#?n\/a|nan|null|none)?$/i
 
 export class RecordingError extends Error {
     constructor(line: number, problem: string) {

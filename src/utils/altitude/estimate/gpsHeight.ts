@@ -27,8 +27,14 @@ const SLOPE_DAMPING_S = 6
 /** With samples on one side only (at the start, a gap or the live end) a line is about 1.7 times as noisy. */
 const NOISE_PER_LOPSIDEDNESS = 2
 
+/** Below this ground speed the user is standing, or climbing straight up. */
+export const STILL_BELOW_MS = 0.4
+/** Standing is the likelier of the two, so a change must then be larger by this share. It still counts. */
+const NOISE_WHEN_STILL = 0.35
+
 export interface GpsSample extends Sample {
     readonly accuracyM: number
+    readonly isStill: boolean
 }
 
 export interface GpsHeight extends Height {
@@ -40,13 +46,14 @@ export interface GpsHeight extends Height {
 function fitLine(samples: readonly GpsSample[], index: number, reachS: number) {
     const { first, last } = spanAround(samples, index, reachS)
     const centreS = samples[index].timeS
-    const sum = { weight: 0, t: 0, h: 0, tt: 0, th: 0 }
+    const sum = { weight: 0, t: 0, h: 0, tt: 0, th: 0, still: 0 }
     for (let i = first; i <= last; i++) {
-        const { timeS, heightM, accuracyM } = samples[i]
+        const { timeS, heightM, accuracyM, isStill } = samples[i]
         const t = timeS - centreS
         const weight =
             (1 - Math.abs(t) / (reachS + 1)) / (accuracyM * accuracyM)
         sum.weight += weight
+        if (isStill) sum.still += weight
         sum.t += weight * t
         sum.h += weight * heightM
         sum.tt += weight * t * t
@@ -60,6 +67,7 @@ function fitLine(samples: readonly GpsSample[], index: number, reachS: number) {
     return {
         heightM: meanH - slope * meanT,
         lopsidedness: Math.abs(meanT) / reachS,
+        stillness: sum.still / sum.weight,
     }
 }
 
@@ -95,7 +103,10 @@ export function smoothGps(
         height: {
             heightM: smooth.heightM,
             crestM: sharp.heightM - smooth.heightM,
-            noiseM: noiseM * (1 + NOISE_PER_LOPSIDEDNESS * smooth.lopsidedness),
+            noiseM:
+                noiseM *
+                (1 + NOISE_PER_LOPSIDEDNESS * smooth.lopsidedness) *
+                (1 + NOISE_WHEN_STILL * smooth.stillness),
         },
     }
 }

@@ -1,4 +1,5 @@
 import { GAP_S } from '../point'
+import { type Bridge, bridgeJump, heightOnBridge } from './jumps'
 import { guessNoise, measureNoise, type Noise } from './noise'
 import { type Height, LONGEST_REACH_S, type Sample } from './series'
 import { type Trend, trendAround } from './trend'
@@ -24,9 +25,18 @@ const NOISE_PER_DEVIATION = 2
 export interface Air {
     readonly noise: Noise
     readonly lastGustS: number
+    /** Whether the last sample had to be replaced. */
+    readonly wasDisturbed: boolean
+    /** The way across the jump that is still ebbing. */
+    readonly bridge: Bridge | null
 }
 
-export const CALM_AIR: Air = { noise: guessNoise(0.25), lastGustS: -Infinity }
+export const CALM_AIR: Air = {
+    noise: guessNoise(0.25),
+    lastGustS: -Infinity,
+    wasDisturbed: false,
+    bridge: null,
+}
 
 /** A barometer that wakes up may first repeat an old value, which the next one gives away. */
 export function isStaleStart(
@@ -67,11 +77,18 @@ function isGust(trend: Trend, isGusty: boolean): boolean {
     return (isGusty || trend.joltMs > JOLT_MS) && !keepsGoing(trend, limitM)
 }
 
-/** A jolt can take a minute to die away (a wet port, a slammed door); only a wide view shows that. */
+/** Two gusts in a row outvote the usual window, but not a wider one. */
 function trendUnderJolt(samples: readonly Sample[], index: number) {
     const wide = trendAround(samples, index, LONGEST_REACH_S)
     const limitM = 2 * Math.max(SMALLEST_GUST_M, 1.5 * wide.scatterM)
     return wide.offM > limitM && comesBack(wide, limitM) ? wide : null
+}
+
+function findBridge(air: Air, samples: readonly Sample[], index: number) {
+    if (air.bridge && samples[index].timeS < air.bridge.to.timeS)
+        return air.bridge
+    // The way down from a gust is a leap too, but no place to start a bridge from.
+    return air.wasDisturbed ? null : bridgeJump(samples, index)
 }
 
 /** Replaces a gust with the trend beneath it. Every other sample passes untouched, so no crest is clipped. */
@@ -92,13 +109,23 @@ export function removeGust(
         beneath !== null &&
         isJolted &&
         trend.offM > UNMISTAKABLE_SCATTERS * trend.scatterM
-    const noise = beneath
-        ? air.noise
-        : measureNoise(air.noise, samples, index, NOISE_REACH_S)
+    const bridge = findBridge(air, samples, index)
+    const replacedM = bridge
+        ? heightOnBridge(bridge, timeS)
+        : (beneath?.heightM ?? null)
+    const noise =
+        replacedM !== null
+            ? air.noise
+            : measureNoise(air.noise, samples, index, NOISE_REACH_S)
     return {
-        air: { noise, lastGustS: isUnmistakable ? timeS : air.lastGustS },
+        air: {
+            noise,
+            lastGustS: isUnmistakable ? timeS : air.lastGustS,
+            wasDisturbed: replacedM !== null,
+            bridge,
+        },
         height: {
-            heightM: beneath?.heightM ?? heightM,
+            heightM: replacedM ?? heightM,
             noiseM:
                 NOISE_PER_DEVIATION *
                 noise.deviationM *

@@ -1,4 +1,4 @@
-import { median, type Sample, spanAround } from './series'
+import { clamp, median, type Sample, spanAround } from './series'
 
 /** A straight line around one sample that a minority of wild samples cannot bend. */
 export interface Trend {
@@ -32,13 +32,16 @@ export function trendAround(
     }
     const slopeMs = speedsMs.length > 0 ? median(speedsMs) : 0
     const centreS = samples[index].timeS
-    const levelledM = samples
-        .slice(first, last + 1)
-        .map(({ timeS, heightM }) => heightM - slopeMs * (timeS - centreS))
+    const near = samples.slice(first, last + 1)
+    const heightsM = near.map(({ heightM }) => heightM)
+    const levelledM = near.map(
+        ({ timeS, heightM }) => heightM - slopeMs * (timeS - centreS),
+    )
     const heightM = median(levelledM)
     const offsM = levelledM.map((levelM) => Math.abs(levelM - heightM))
     return {
-        heightM,
+        // Where a lift stops, its line runs on to heights that were never reached.
+        heightM: clamp(heightM, Math.min(...heightsM), Math.max(...heightsM)),
         offM: offsM[index - first],
         offBeforeM: offsM.slice(0, index - first),
         offAfterM: offsM.slice(index - first + 1),
