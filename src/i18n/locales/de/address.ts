@@ -1,1 +1,3 @@
-export const address = {}
+export const address = {
+    outside: '{{distance}} {{direction}} von {{place}}',
+}
