@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import index from '../../../assets/places/index.json'
 import { offsetInView } from '../geo/viewport'
-import { placesToLabel } from './labels'
+import { overviewZoom, placesToLabel } from './labels'
 
 const phone = { width: 390, height: 500 }
 const labelsAt = (lat, lon, zoom) =>
@@ -17,6 +17,21 @@ it('names the largest places, and smaller ones as the map comes closer', () => {
 
 it('leaves out the sections of a city', () => {
     expect(labelsAt(48.8534, 2.3488, 13)).toEqual(['Paris'])
+})
+
+it.each([
+    ['the Alps', 46.02, 7.75],
+    ['the Sahara', 23, 12],
+    ['the Brooks Range', 68.2, -152],
+    ['the Simpson Desert', -25, 137],
+])('opens on %s at a zoom that shows a name', (_, lat, lon) => {
+    const zoom = overviewZoom(index, { lat, lon }, phone)
+    expect(zoom).toBeGreaterThan(4)
+    expect(labelsAt(lat, lon, zoom)).not.toEqual([])
+})
+
+it('opens far out in the middle of an ocean', () => {
+    expect(overviewZoom(index, { lat: -48, lon: -123 }, phone)).toBe(2)
 })
 
 it('looks across 180°', () => {

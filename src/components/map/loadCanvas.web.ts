@@ -1,0 +1,3 @@
+export function loadCanvas() {
+    return import('./MapCanvas')
+}
