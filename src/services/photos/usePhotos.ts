@@ -1,0 +1,39 @@
+import { useEffect } from 'react'
+import { create, useStore } from 'zustand'
+import { photos } from '../../stores/photos'
+import { once } from '../../utils/once'
+import { finishDeletes } from './deleting'
+import { restorePhotos } from './restoring'
+
+/** Time for the first tiles to appear before thousands of older records are read. */
+const HEAD_START_MS = 400
+
+const useStage = create<'closed' | 'open' | 'restored'>(() => 'closed')
+
+const openPhotos = once(async () => {
+    await finishDeletes()
+    await photos.loadMore()
+    useStage.setState('open')
+    if (photos.store.getState().records.length > 0)
+        await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS))
+    await restorePhotos()
+    useStage.setState('restored')
+})
+
+/** Every photo, newest first: the newest at once, then the rest, then those that had lost their record. */
+export function usePhotos() {
+    const stage = useStage()
+    const { records, status } = useStore(photos.store)
+    useEffect(() => {
+        void openPhotos()
+    }, [])
+    return {
+        records: stage === 'closed' ? [] : records,
+        /** More may come. */
+        loading: stage !== 'restored',
+        /** Storage has records that are not read yet, so a day may be incomplete. */
+        partial: status === 'partial',
+        /** Some records could not be read; `restorePhotos` tries again. */
+        failed: status === 'failed',
+    }
+}
