@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test'
 import { launchOptions, serveBuild } from './browser'
+import { cameraPicture } from './camera'
 import { attachPhone, PHONE_CONTEXT } from './phone'
 
 export { expect }
@@ -8,7 +9,21 @@ export { expect }
 export const test = base.extend({
     ...PHONE_CONTEXT,
     permissions: [PHONE_CONTEXT.permissions, { option: true }],
-    launchOptions: [launchOptions(), { scope: 'worker' }],
+    /** { width, height } of what the camera shows; Chromium's small test pattern if null. */
+    cameraSize: [null, { option: true, scope: 'worker' }],
+    launchOptions: [
+        async ({ cameraSize }, provide) =>
+            provide(
+                launchOptions(
+                    cameraSize &&
+                        (await cameraPicture(
+                            cameraSize.width,
+                            cameraSize.height,
+                        )),
+                ),
+            ),
+        { scope: 'worker' },
+    ],
     site: [
         async ({ browserName }, provide) => {
             expect(browserName).toBe('chromium')

@@ -1,10 +1,14 @@
 import { t } from 'i18next'
 import { showNotice } from '../stores/notices'
 import { storedSettings } from '../stores/settings'
+import { resumeStamping } from './capture/stampQueue'
 import { refreshLocationAccess } from './location/access'
 
 /** What a launch by the user does. It resolves once the first screen can be drawn. */
 export async function launch(): Promise<void> {
     void refreshLocationAccess()
+    resumeStamping().catch(() => {
+        showNotice(t('common.storage.notRead'))
+    })
     if (!(await storedSettings.load())) showNotice(t('common.storage.notRead'))
 }

@@ -21,7 +21,10 @@ export function storeSettings(settings) {
 export async function launchApp(url = '/', { firstLaunch = false } = {}) {
     if (!firstLaunch) storeSettings({ welcomed: true })
     startProcess()
+    const now = Date.now()
     const { renderRouter } = require('expo-router/testing-library')
+    // Loading it puts the clock back to the real time.
+    jest.setSystemTime(now)
     const library = require('@testing-library/react-native')
     globalThis.IS_REACT_ACT_ENVIRONMENT = true
 

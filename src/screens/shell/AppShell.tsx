@@ -1,32 +1,33 @@
-import { useFonts } from 'expo-font'
 import { Stack } from 'expo-router'
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { AppThemeProvider } from '../../context/AppThemeProvider'
-import { FONT_FILES } from '../../context/fonts'
+import { loadFonts } from '../../context/fonts'
 import { launch } from '../../services/launch'
+import { warmUp } from '../../services/warmUp'
 import { useSettings } from '../../stores/settings'
 import { WelcomeScreen } from '../welcome/WelcomeScreen'
 import { NoticeBar } from './NoticeBar'
+import { StampStage } from './StampStage'
 
 void preventAutoHideAsync()
 
 export function AppShell() {
-    const [fontsLoaded, fontError] = useFonts(FONT_FILES)
-    const [launched, setLaunched] = useState(false)
+    const [ready, setReady] = useState(false)
     const [continued, setContinued] = useState(false)
     const { welcomed } = useSettings()
-    const ready = launched && (fontsLoaded || fontError !== null)
 
     useEffect(() => {
-        void launch().then(() => {
-            setLaunched(true)
+        void Promise.allSettled([launch(), loadFonts()]).then(() => {
+            setReady(true)
         })
     }, [])
     useEffect(() => {
-        if (ready) hideSplash()
+        if (!ready) return
+        hideSplash()
+        warmUp()
     }, [ready])
 
     if (!ready) return null
@@ -43,6 +44,7 @@ export function AppShell() {
                     />
                 )}
                 <NoticeBar />
+                <StampStage />
             </AppThemeProvider>
         </GestureHandlerRootView>
     )

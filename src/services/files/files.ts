@@ -47,6 +47,12 @@ export const files: Files = {
         promised(() =>
             new File(uri).move(fileToWrite(path), { overwrite: true }),
         ),
+    take: async (uri) => {
+        const file = new File(uri)
+        const bytes = await file.bytes()
+        file.delete()
+        return bytes
+    },
     remove: (path) =>
         promised(() => {
             const file = fileAt(path)

@@ -33,7 +33,7 @@ const ifMissing =
         throw error
     }
 
-async function put(path: string, data: FileData | Blob, append: boolean) {
+async function put(path: string, data: FileData, append: boolean) {
     const handle = await handleAt(path, true)
     const position = append ? (await handle.getFile()).size : 0
     const stream = await handle.createWritable({ keepExistingData: append })
@@ -60,10 +60,10 @@ export const files: Files = {
         const { folder, name } = await locate(to, true)
         await (await handleAt(from)).move(folder, name)
     },
-    adopt: async (uri, path) => {
-        await put(path, await (await fetch(uri)).blob(), false)
-        URL.revokeObjectURL(uri)
-    },
+    adopt: async (uri, path) => put(path, await files.take(uri), false),
+    // In a browser a temporary file is a data URI, which fetch decodes five times more slowly.
+    take: (uri) =>
+        Promise.resolve(Uint8Array.fromBase64(uri.slice(uri.indexOf(',') + 1))),
     remove: removeEntry,
     removeFolder: removeEntry,
     list: (path) =>

@@ -29,6 +29,8 @@ export interface Files {
     move(from: string, to: string): Promise<void>
     /** Takes over a temporary file that the camera or a renderer made. */
     adopt(uri: string, path: string): Promise<void>
+    /** Reads such a temporary file, and deletes it. */
+    take(uri: string): Promise<Uint8Array<ArrayBuffer>>
     /** Does nothing if there is no such file. */
     remove(path: string): Promise<void>
     removeFolder(folder: string): Promise<void>
