@@ -51,6 +51,7 @@ const config: ExpoConfig = {
         ['expo-router', { asyncRoutes: false }],
         '@maplibre/maplibre-react-native',
         './src/plugins/withStorageLimit.ts',
+        './src/plugins/withoutBackgroundFetch.ts',
         ['expo-localization', { supportedLocales: ['en', 'de'] }],
         [
             'expo-splash-screen',
