@@ -1,1 +1,70 @@
-export const altitude = {}
+export const altitude = {
+    gps: 'GPS-Höhe',
+    barometric: 'Barometrische Höhe',
+    standard: 'Std',
+    seaLevel: 'Meereshöhe {{pressure}}',
+    noHeight: 'Dieser Standort hat keine Höhe',
+    barometer: {
+        starting: 'Barometer wird gelesen',
+        missing: 'Kein Barometer',
+        silent: 'Das Barometer schweigt. Erlaube auf dem iPhone „Bewegung & Fitness“ in den Einstellungen.',
+    },
+    start: 'Start',
+    stop: 'Stopp',
+    elapsed: 'Zeit',
+    duration: 'Dauer',
+    ascent: 'Aufstieg',
+    descent: 'Abstieg',
+    min: 'Min.',
+    max: 'Max.',
+    source: {
+        both: 'Misst mit Barometer und GPS',
+        barometer: 'Misst nur mit dem Barometer',
+        gps: 'Misst nur mit GPS',
+        none: 'Wartet auf eine Höhe',
+    },
+    keepScreenOn: 'Bildschirm anlassen',
+    keepScreenOnHint: 'Braucht mehr Akku.',
+    keepScreenOnAndroid:
+        'Android stoppt das Barometer, solange der Bildschirm aus ist, und GPS allein übersieht kleine Hügel.',
+    foregroundOnly:
+        'Aufzeichnung nur bei geöffneter App. Der Bildschirm bleibt an.',
+    noSource:
+        'Die Aufzeichnung braucht den genauen Standort oder ein Barometer; beides fehlt. Erlaube den Standort und tippe dann auf Start.',
+    unsaved:
+        'Punkte können nicht gespeichert werden. Gib Speicherplatz frei, bevor du stoppst.',
+    pointsLost:
+        'Die Summen sind vollständig, aber die letzten Punkte konnten nicht gespeichert werden.',
+    stoppedBy: {
+        limit: 'Die Tour hat die Grenze von 24 Stunden erreicht und wurde beendet.',
+        kill: 'Die App wurde geschlossen, daher endet die Tour an ihrem letzten Punkt.',
+    },
+    notification: {
+        title: 'Höhe wird aufgezeichnet',
+        body: 'Öffne die App, um den Aufstieg zu sehen oder zu stoppen.',
+    },
+    indicator: 'Aufzeichnung läuft: {{ascent}} Aufstieg',
+    defaultName: 'Tour {{when}}',
+    chart: {
+        live: 'Letzte 30 Minuten',
+        whole: 'Höhenprofil',
+        time: 'Zeit seit dem Start (h:mm)',
+        height: 'Höhe ({{unit}})',
+        summary: 'Höhenprofil zwischen {{low}} und {{high}}',
+        waiting: 'Die Linie beginnt mit dem ersten Punkt.',
+        empty: 'Es wurden keine Punkte aufgezeichnet.',
+        unreadable: 'Die Punkte konnten nicht gelesen werden.',
+    },
+    past: {
+        title: 'Frühere Touren',
+        empty: 'Noch keine Touren. Tippe auf Start, bevor du losgehst.',
+        summary: '{{date}} · {{duration}} · {{ascent}} Aufstieg',
+        name: 'Name',
+        renameTitle: 'Tour umbenennen',
+        deleteTitle: 'Diese Tour löschen?',
+        deleteMessage: '„{{name}}“ wird mit allen Punkten endgültig gelöscht.',
+        shareCsv: 'Als CSV teilen',
+        started: 'Beginn',
+        missing: 'Diese Tour gibt es nicht mehr',
+    },
+}

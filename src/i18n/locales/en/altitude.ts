@@ -1,1 +1,69 @@
-export const altitude = {}
+export const altitude = {
+    gps: 'GPS altitude',
+    barometric: 'Barometric altitude',
+    standard: 'Std',
+    seaLevel: 'Sea level {{pressure}}',
+    noHeight: 'This fix has no altitude',
+    barometer: {
+        starting: 'Reading the barometer',
+        missing: 'No barometer',
+        silent: 'The barometer is silent. On an iPhone, allow Motion & Fitness in Settings.',
+    },
+    start: 'Start',
+    stop: 'Stop',
+    elapsed: 'Elapsed',
+    duration: 'Duration',
+    ascent: 'Ascent',
+    descent: 'Descent',
+    min: 'Min',
+    max: 'Max',
+    source: {
+        both: 'Using the barometer and GPS',
+        barometer: 'Using the barometer only',
+        gps: 'Using GPS only',
+        none: 'Waiting for an altitude',
+    },
+    keepScreenOn: 'Keep screen on',
+    keepScreenOnHint: 'Uses more battery.',
+    keepScreenOnAndroid:
+        'Android stops the barometer while the screen is off, and GPS alone misses small hills.',
+    foregroundOnly:
+        'Recording only while the app is open. The screen stays on.',
+    noSource:
+        'Tracking needs precise location or a barometer, and neither is available. Allow location, then press Start.',
+    unsaved: 'Points cannot be saved. Free some storage space before you stop.',
+    pointsLost:
+        'The totals are complete, but the last points could not be saved.',
+    stoppedBy: {
+        limit: 'The session reached its limit of 24 hours and was stopped.',
+        kill: 'The app was closed, so the session ended at its last point.',
+    },
+    notification: {
+        title: 'Tracking altitude',
+        body: 'Open the app to see your ascent or to stop.',
+    },
+    indicator: 'Tracking altitude: {{ascent}} up',
+    defaultName: 'Session {{when}}',
+    chart: {
+        live: 'Last 30 minutes',
+        whole: 'Profile',
+        time: 'Time since start (h:mm)',
+        height: 'Altitude ({{unit}})',
+        summary: 'Altitude profile between {{low}} and {{high}}',
+        waiting: 'The line starts with the first point.',
+        empty: 'No points were recorded.',
+        unreadable: 'The points could not be read.',
+    },
+    past: {
+        title: 'Past sessions',
+        empty: 'No sessions yet. Press Start before you set off.',
+        summary: '{{date}} · {{duration}} · {{ascent}} up',
+        name: 'Name',
+        renameTitle: 'Rename session',
+        deleteTitle: 'Delete this session?',
+        deleteMessage: '“{{name}}” and its points will be deleted for good.',
+        shareCsv: 'Share as CSV',
+        started: 'Started',
+        missing: 'This session no longer exists',
+    },
+}
