@@ -6,6 +6,10 @@ export function startProcess() {
     killProcess()
     globalThis.appWasStarted = true
     jest.resetModules()
+    // Loading the library starts the fake clock anew, so that is over before the app starts.
+    const now = Date.now()
+    require('@testing-library/react-native')
+    jest.setSystemTime(now)
     require('../services/boot')
 }
 
@@ -21,10 +25,7 @@ export function storeSettings(settings) {
 export async function launchApp(url = '/', { firstLaunch = false } = {}) {
     if (!firstLaunch) storeSettings({ welcomed: true })
     startProcess()
-    const now = Date.now()
     const { renderRouter } = require('expo-router/testing-library')
-    // Loading it puts the clock back to the real time.
-    jest.setSystemTime(now)
     const library = require('@testing-library/react-native')
     globalThis.IS_REACT_ACT_ENVIRONMENT = true
 

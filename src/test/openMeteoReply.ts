@@ -20,6 +20,7 @@ export function openMeteoReply(changes = {}) {
             pressure_msl: 1016.2,
             surface_pressure: 1005.9,
             weather_code: 2,
+            is_day: 1,
             ...changes,
         },
     }

@@ -10,7 +10,7 @@ import {
     takePhoto,
     unfinishedShotFiles,
 } from '../../test/savedPhotos'
-import { sensors } from '../../test/standIns/expo-sensors'
+import { sensors } from '../../test/phone/sensors'
 
 const POSITION = '46.020700°N 7.749100°E'
 const ADDRESS = 'Zermatt, Valais, Switzerland'

@@ -1,7 +1,8 @@
-import { act, renderHook } from '@testing-library/react-native'
-import { AppState, Platform } from 'react-native'
+import { act, cleanup, renderHook } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 
-import { Barometer, sensors } from '../../test/standIns/expo-sensors'
+import { destroyActivity, sensors } from '../../test/phone/sensors'
+import { setAppState } from '../../test/phone/system'
 import { currentPressure, useBarometer, watchPressure } from './barometer'
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
@@ -12,11 +13,12 @@ async function renderBarometer() {
     return hook
 }
 
-jest.useFakeTimers()
+let minutes = 0
 
+afterEach(cleanup)
 beforeEach(() => {
-    jest.advanceTimersByTime(60_000)
-    sensors.reset()
+    // Past the readings of the test before.
+    jest.advanceTimersByTime(60_000 * ++minutes)
     sensors.pressure = 807.6
 })
 
@@ -24,7 +26,7 @@ it('runs one sensor for all listeners, until the last has gone', async () => {
     const listener = jest.fn()
     const stopFirst = watchPressure(listener)
     const stopSecond = watchPressure(listener)
-    expect(Barometer.getListenerCount()).toBe(1)
+    expect(sensors.running.size).toBe(1)
 
     stopFirst()
     stopFirst()
@@ -35,19 +37,19 @@ it('runs one sensor for all listeners, until the last has gone', async () => {
     })
 
     stopSecond()
-    expect(Barometer.getListenerCount()).toBe(0)
+    expect(sensors.running.size).toBe(0)
 })
 
 it('lets the last reading expire where the screen going off stops the sensor', async () => {
     const stop = watchPressure(jest.fn())
     await wait(1000)
-    sensors.screenOn = false
+    setAppState('background')
     await wait(7000)
     expect(currentPressure()?.hPa).toBe(
         Platform.select({ ios: 807.6, android: undefined }),
     )
 
-    sensors.screenOn = true
+    setAppState('active')
     await wait(1000)
     expect(currentPressure().hPa).toBeCloseTo(807.6)
     stop()
@@ -55,9 +57,9 @@ it('lets the last reading expire where the screen going off stops the sensor', a
 
 it('starts again when the app is opened after Android destroyed its activity', async () => {
     const stop = watchPressure(jest.fn())
-    sensors.destroyActivity()
+    destroyActivity()
     await wait(10_000)
-    AppState.addEventListener.mock.lastCall[1]('active')
+    setAppState('active')
     await wait(1000)
     expect(currentPressure().timeMs).toBe(Date.now())
     stop()
@@ -80,7 +82,7 @@ it('gives a screen the pressure only while it is enabled', async () => {
 
     await rerender(false)
     expect(result.current.hPa).toBeNull()
-    expect(Barometer.getListenerCount()).toBe(0)
+    expect(sensors.running.size).toBe(0)
 })
 
 it('notices the silence of iOS after Motion was refused', async () => {
@@ -96,5 +98,5 @@ it('leaves a phone without a barometer alone', async () => {
     sensors.hasBarometer = false
     const { result } = await renderBarometer()
     expect(result.current).toEqual({ status: 'missing', hPa: null })
-    expect(Barometer.getListenerCount()).toBe(0)
+    expect(sensors.running.size).toBe(0)
 })

@@ -36,6 +36,11 @@ export function recentSamples(): readonly AttitudeSample[] {
     )
 }
 
+/** Whether the sensors have reported at all since the app started. */
+export function haveSensorsReported(): boolean {
+    return samples.length > 0
+}
+
 /** The heading at the last sample, or null if there is no recent one. */
 export function magneticHeadingNow(): number | null {
     const recent = recentSamples()

@@ -1,17 +1,11 @@
-import { act, renderHook } from '@testing-library/react-native'
-import { AppState } from 'react-native'
+import { act, cleanup, renderHook } from '@testing-library/react-native'
 
 import { SEATTLE } from '../../test/heldPhone'
-import {
-    Accelerometer,
-    Magnetometer,
-    sensors,
-} from '../../test/standIns/expo-sensors'
+import { sensors } from '../../test/phone/sensors'
+import { setAppState } from '../../test/phone/system'
 import { lensDirectionNow, useLensDirection } from './lensDirection'
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
-const listeners = () =>
-    Accelerometer.getListenerCount() + Magnetometer.getListenerCount()
 
 async function openCamera() {
     const onRender = jest.fn()
@@ -26,11 +20,8 @@ async function openCamera() {
     return { ...hook, onRender }
 }
 
-jest.useFakeTimers({ now: Date.parse('2027-01-06') })
-
+afterEach(cleanup)
 beforeEach(() => {
-    jest.advanceTimersByTime(60_000)
-    sensors.reset()
     sensors.pose = { heading: 232, pitch: 90 }
 })
 
@@ -82,14 +73,13 @@ it('stops the sensors when it is disabled', async () => {
     const { result, rerender } = await openCamera()
     await rerender(false)
     expect(result.current).toBeNull()
-    expect(listeners()).toBe(0)
+    expect(sensors.running.size).toBe(0)
 })
 
 it('rests while the app is in the background', async () => {
     await openCamera()
-    const changeAppState = AppState.addEventListener.mock.lastCall[1]
-    changeAppState('background')
-    expect(listeners()).toBe(0)
-    changeAppState('active')
-    expect(listeners()).toBe(2)
+    setAppState('background')
+    expect(sensors.running.size).toBe(0)
+    setAppState('active')
+    expect(sensors.running.size).toBe(2)
 })

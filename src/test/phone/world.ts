@@ -22,7 +22,10 @@ export function processGuard() {
 /** The app dies where it stands: its timers stop, and nothing it still tries reaches the phone. */
 export function killProcess() {
     world.process += 1
+    // Clearing the timers also winds the fake clock back.
+    const now = Date.now()
     jest.clearAllTimers()
+    jest.setSystemTime(now)
 }
 
 /** What a dead process gets for an answer. */

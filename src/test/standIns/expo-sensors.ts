@@ -1,39 +1,9 @@
 import { Platform } from 'react-native'
-
 import { heldPhone } from '../heldPhone'
+import { sensors } from '../phone/sensors'
+import { system } from '../phone/system'
 
 const ON_IOS = Platform.OS === 'ios'
-
-const freshPhone = () => ({
-    hasBarometer: true,
-    hasMagnetometer: true,
-    /** In hPa, or a function of `Date.now()`. While it is null the barometer is quiet. */
-    pressure: null,
-    /** What `heldPhone` takes, or a function of `Date.now()`. Null keeps the compass quiet. */
-    pose: null,
-    /** Android delivers nothing while the app is off the screen; iOS carries on. */
-    screenOn: true,
-    /** The user's answer to the Motion prompt that the barometer raises on iOS. */
-    allowsMotion: true,
-    motionPrompts: 0,
-    /** Android 12 and later sample every 200 ms without HIGH_SAMPLING_RATE_SENSORS. */
-    fastestIntervalMs: 5,
-})
-
-/** The world around the sensors. Set its fields, then let jest's timers run. */
-export const sensors = {
-    ...freshPhone(),
-
-    /** Android forgets the running sensors; their JavaScript listeners stay, and hear nothing. */
-    destroyActivity() {
-        if (!ON_IOS) for (const sensor of ALL) sensor.stop()
-    },
-
-    reset() {
-        for (const sensor of ALL) sensor.removeAllListeners()
-        Object.assign(sensors, freshPhone())
-    },
-}
 
 const now = (value) => (typeof value === 'function' ? value(Date.now()) : value)
 const bootedMs = Date.now()
@@ -41,7 +11,6 @@ const bootedMs = Date.now()
 class Sensor {
     listeners = new Set()
     intervalMs = 100
-    timer = undefined
 
     constructor(hardware) {
         this.hardware = hardware
@@ -81,30 +50,27 @@ class Sensor {
         }
     }
 
-    getListenerCount() {
-        return this.listeners.size
-    }
-
-    removeAllListeners() {
-        this.listeners.clear()
-        this.stop()
-    }
-
     start() {
         if (!this.hardware.isPresent()) return
         this.hardware.onStart?.()
         const intervalMs =
             this.hardware.fixedIntervalMs ??
             Math.max(this.intervalMs, sensors.fastestIntervalMs)
-        this.timer = setInterval(() => this.deliver(), intervalMs)
+        sensors.running.set(
+            this.hardware.name,
+            setInterval(() => this.deliver(), intervalMs),
+        )
     }
 
     stop() {
-        clearInterval(this.timer)
+        clearInterval(sensors.running.get(this.hardware.name))
+        sensors.running.delete(this.hardware.name)
     }
 
     deliver() {
-        const values = (ON_IOS || sensors.screenOn) && this.hardware.read()
+        // Android stops every sensor while the app is off the screen; iOS carries on.
+        const paused = !ON_IOS && system.appState === 'background'
+        const values = !paused && this.hardware.read()
         if (!values) return
         const timestamp = (Date.now() - bootedMs) / 1000
         for (const listener of this.listeners)
@@ -114,6 +80,7 @@ class Sensor {
 
 /** In g. Lying face up, Android reads z = +1 and iOS z = -1. */
 export const Accelerometer = new Sensor({
+    name: 'accelerometer',
     isPresent: () => true,
     read() {
         if (!sensors.pose) return null
@@ -124,16 +91,18 @@ export const Accelerometer = new Sensor({
 
 /** In µT, with the same axes on both. */
 export const Magnetometer = new Sensor({
+    name: 'magnetometer',
     isPresent: () => sensors.hasMagnetometer,
     read: () => sensors.pose && heldPhone(now(sensors.pose)).field,
 })
 
 /** In hPa on both. */
 export const Barometer = new Sensor({
+    name: 'barometer',
     isPresent: () => sensors.hasBarometer,
     fixedIntervalMs: ON_IOS ? 1000 : undefined,
     onStart() {
-        if (ON_IOS) sensors.motionPrompts = 1
+        if (ON_IOS) sensors.motionWasAsked = true
     },
     read() {
         const pressure = now(sensors.pressure)
@@ -141,5 +110,3 @@ export const Barometer = new Sensor({
         return pressure === null || refused ? null : { pressure }
     },
 })
-
-const ALL = [Accelerometer, Magnetometer, Barometer]

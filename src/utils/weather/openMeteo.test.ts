@@ -17,7 +17,7 @@ it('asks over HTTPS, in m/s, for a rounded position', () => {
         longitude: '-122.30',
         wind_speed_unit: 'ms',
         current:
-            'temperature_2m,relative_humidity_2m,wind_speed_10m,pressure_msl,apparent_temperature,wind_direction_10m,cloud_cover,weather_code,wind_gusts_10m,visibility,surface_pressure',
+            'temperature_2m,relative_humidity_2m,wind_speed_10m,pressure_msl,apparent_temperature,wind_direction_10m,cloud_cover,weather_code,wind_gusts_10m,visibility,surface_pressure,is_day',
     })
 })
 
@@ -36,6 +36,7 @@ it('maps a reply to a snapshot, timed by our own clock', () => {
         pressureHpa: 1016.2,
         surfacePressureHpa: 1005.9,
         condition: 'partlyCloudy',
+        isNight: false,
     })
 })
 

@@ -26,6 +26,7 @@ const currentSchema = v.object({
     wind_gusts_10m: mayBeNull,
     visibility: mayBeNull,
     surface_pressure: mayBeNull,
+    is_day: mayBeNull,
 })
 const replySchema = v.object({ current: currentSchema })
 
@@ -69,6 +70,7 @@ export function snapshotFromReply(
             current.weather_code === undefined
                 ? null
                 : conditionOf(current.weather_code),
+        isNight: current.is_day === 0,
     })
     return snapshot.success ? snapshot.output : null
 }

@@ -28,6 +28,7 @@ export const weatherSnapshotSchema = v.object({
     /** On the ground at the place. */
     surfacePressureHpa: v.nullable(within(250, 1150)),
     condition: v.nullable(v.picklist(CONDITIONS)),
+    isNight: v.boolean(),
 })
 
 export type WeatherSnapshot = Readonly<

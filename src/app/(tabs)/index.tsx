@@ -1,0 +1,1 @@
+export { CompassScreen as default } from '../../screens/compass/CompassScreen'
