@@ -51,7 +51,10 @@ export function AppDialog({
                     aria-label={title}
                     style={styles.dialog}
                 >
-                    <ScrollView keyboardShouldPersistTaps="handled">
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                    >
                         <Text
                             role="heading"
                             variant="titleLarge"

@@ -1,6 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
 import { BottomNavigation, Icon } from 'react-native-paper'
+import { TrackingIndicator } from '../../components/TrackingIndicator'
 import { LocationBanner } from './LocationBanner'
 
 /** By route name, in the order of the bar. */
@@ -26,6 +27,7 @@ function TabBar({
     })
     return (
         <>
+            <TrackingIndicator />
             <LocationBanner />
             <BottomNavigation.Bar
                 navigationState={{ routes, index: state.index }}

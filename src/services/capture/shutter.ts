@@ -4,6 +4,7 @@ import { showNotice } from '../../stores/notices'
 import { withDeadline } from '../../utils/deadline'
 import type { Lens } from '../../utils/heading/lensDirection'
 import { createQueue } from '../../utils/queue'
+import { logError } from '../crashes/crashLog'
 import { freezeShot } from './facts'
 import { isDiskFull } from './freeSpace'
 import { keepFacts, keepRawPicture, removeShot } from './shotFiles'
@@ -31,7 +32,7 @@ async function shoot(camera: CameraView, lens: Lens) {
     const [taken, kept] = await Promise.allSettled([picture, keepFacts(shot)])
     if (taken.status === 'rejected') {
         await removeShot(shot.id)
-        throw new Error('The camera gave no picture', { cause: taken.reason })
+        throw new Error(`The camera gave no picture: ${String(taken.reason)}`)
     }
     await keepRawPicture(shot.id, taken.value.uri)
     if (kept.status === 'rejected') await keepFacts(shot).catch(() => undefined)
@@ -46,7 +47,8 @@ export async function takePhoto(camera: CameraView, lens: Lens): Promise<void> {
     const release = holdStamping()
     try {
         await oneAtATime(() => shoot(camera, lens))
-    } catch {
+    } catch (error) {
+        void logError(error)
         showNotice(
             t((await isDiskFull()) ? 'camera.diskFull' : 'camera.shotFailed'),
         )

@@ -3,6 +3,7 @@ import { t } from 'i18next'
 import { AppState } from 'react-native'
 import { showNotice } from '../../stores/notices'
 import { useStamping } from '../../stores/stamping'
+import { logError } from '../crashes/crashLog'
 import { isDiskFull } from './freeSpace'
 import {
     discardShot,
@@ -32,7 +33,10 @@ async function work() {
         .catch(() => stamp(id, true))
         .then(
             () => [],
-            () => [id],
+            (error: unknown) => {
+                void logError(error)
+                return [id]
+            },
         )
     useStamping.setState(({ waiting, failed }) => ({
         waiting: waiting.filter((other) => other !== id),
@@ -100,7 +104,7 @@ async function resume(ids: readonly string[]) {
     enqueue(shots.filter(({ worn }) => !worn).map(({ id }) => id))
 }
 
-/** Takes up the shots that an earlier run left. Call it before the camera can be used. */
+/** Takes up the shots that an earlier run left. */
 export async function resumeStamping(): Promise<void> {
     await resume(await unfinishedShotIds())
 }

@@ -1,0 +1,1 @@
+export { CrashLogScreen as default } from '../../../screens/more/about/CrashLogScreen'
