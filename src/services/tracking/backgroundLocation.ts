@@ -1,4 +1,3 @@
-import { isRunningInExpoGo } from 'expo'
 import {
     Accuracy,
     ActivityType,
@@ -12,20 +11,18 @@ import { PermissionsAndroid, Platform } from 'react-native'
 
 export const LOCATION_TASK = 'altitude-tracking'
 
-const hasTasks = async () => !isRunningInExpoGo() && (await isAvailableAsync())
-
 /** From Android 13 the service's notification is hidden without this. The service runs either way. */
 export async function askToNotify(): Promise<void> {
     if (Platform.OS !== 'android' || Platform.Version < 33) return
     await PermissionsAndroid.request(
         PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS,
-    )
+    ).catch(() => undefined)
 }
 
-/** Needs only the while-in-use permission, but the app must be visible. False if it is not to be had. */
+/** Needs only the while-in-use permission, but the app must be visible. False in a browser and in Expo Go. */
 export async function startBackgroundLocation(): Promise<boolean> {
     try {
-        if (!(await hasTasks())) return false
+        if (!(await isAvailableAsync())) return false
         await startLocationUpdatesAsync(LOCATION_TASK, {
             accuracy: Accuracy.Highest,
             // Fixes drive the sampler. At one in 5 s, jitter would leave some points out.
@@ -49,7 +46,7 @@ export async function startBackgroundLocation(): Promise<boolean> {
 export async function stopBackgroundLocation(): Promise<void> {
     try {
         if (
-            (await hasTasks()) &&
+            (await isAvailableAsync()) &&
             (await hasStartedLocationUpdatesAsync(LOCATION_TASK))
         )
             await stopLocationUpdatesAsync(LOCATION_TASK)

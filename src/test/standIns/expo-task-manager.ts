@@ -14,14 +14,26 @@ export const scheduler = phonePart('scheduler', () => ({
     repeats: false,
 }))
 
-export const isAvailableAsync = async () => scheduler.isAvailable
+let deliver = () => undefined
+let timer
+
+function deliverEachSecond() {
+    clearInterval(timer)
+    timer = setInterval(() => deliver(), 1000)
+}
+
+export async function isAvailableAsync() {
+    // Rendering the router installs new fake timers, which drops the one set at start-up.
+    deliverEachSecond()
+    return scheduler.isAvailable
+}
 
 /** Started tasks outlive the process; the next one that defines them gets their fixes. */
 export function defineTask(taskName, execute) {
     let held = []
     const run = (data, error = null) =>
         execute({ data, error, executionInfo: { taskName } })
-    const deliver = () => {
+    deliver = () => {
         if (!alive() || !gps.tasks.has(taskName)) return
         const location = reportedLocation('task')
         if (!location) {
@@ -35,5 +47,5 @@ export function defineTask(taskName, execute) {
         if (scheduler.repeats) run({ locations: held })
         held = []
     }
-    setInterval(deliver, 1000)
+    deliverEachSecond()
 }

@@ -57,6 +57,7 @@ export const altitude = {
     },
     past: {
         title: 'Frühere Touren',
+        one: 'Tour',
         empty: 'Noch keine Touren. Tippe auf Start, bevor du losgehst.',
         summary: '{{date}} · {{duration}} · {{ascent}} Aufstieg',
         name: 'Name',

@@ -56,6 +56,7 @@ export const altitude = {
     },
     past: {
         title: 'Past sessions',
+        one: 'Session',
         empty: 'No sessions yet. Press Start before you set off.',
         summary: '{{date}} · {{duration}} · {{ascent}} up',
         name: 'Name',

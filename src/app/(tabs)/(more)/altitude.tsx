@@ -1,0 +1,1 @@
+export { AltitudeScreen as default } from '../../../screens/altitude/AltitudeScreen'
