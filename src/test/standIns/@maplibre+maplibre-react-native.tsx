@@ -95,10 +95,13 @@ export function Camera({ ref, initialViewState }) {
     return null
 }
 
+/** The real source does this at each render. */
+function sendToNative(data) {
+    mapLibre.sentLength += JSON.stringify(data).length
+}
+
 export function GeoJSONSource({ id, data, children }) {
-    useEffect(() => {
-        mapLibre.sentLength += JSON.stringify(data).length
-    })
+    useEffect(() => sendToNative(data))
     useEffect(() => {
         mapLibre.sources.set(id, data)
         return () => void mapLibre.sources.delete(id)
