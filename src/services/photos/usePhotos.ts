@@ -8,14 +8,19 @@ import { restorePhotos } from './restoring'
 /** Time for the first tiles to appear before thousands of older records are read. */
 const HEAD_START_MS = 400
 
-const useStage = create<'closed' | 'open' | 'restored'>(() => 'closed')
+/** 'rebuilding': there were no records, so whatever appears comes from the files, a day at a time. */
+type Stage = 'closed' | 'open' | 'rebuilding' | 'restored'
+const useStage = create<Stage>(() => 'closed')
 
 const openPhotos = once(async () => {
     await finishDeletes()
     await photos.loadMore()
-    useStage.setState('open')
-    if (photos.store.getState().records.length > 0)
+    if (photos.store.getState().records.length === 0) {
+        useStage.setState('rebuilding')
+    } else {
+        useStage.setState('open')
         await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS))
+    }
     await restorePhotos()
     useStage.setState('restored')
 })
@@ -31,8 +36,8 @@ export function usePhotos() {
         records: stage === 'closed' ? [] : records,
         /** More may come. */
         loading: stage !== 'restored',
-        /** Storage has records that are not read yet, so a day may be incomplete. */
-        partial: status === 'partial',
+        /** Photos are known to be missing still, so nothing may be counted or picked as a whole. */
+        partial: status === 'partial' || stage === 'rebuilding',
         /** Some records could not be read; `restorePhotos` tries again. */
         failed: status === 'failed',
     }

@@ -1,7 +1,7 @@
 import { keepInFrame, WHOLE_PICTURE, zoomAt } from './zoom'
 
 const FRAME = { width: 400, height: 600 }
-const LANDSCAPE = { width: 4000, height: 3000 }
+const LANDSCAPE = { width: 3200, height: 2400 }
 
 it('keeps what is under the fingers there, and returns to where it began', () => {
     const fingers = { x: 300, y: 250 }

@@ -51,7 +51,7 @@ export function PhotoDetail({ photos, index }: PhotoDetailProps) {
     return (
         <Screen
             scroll
-            title={formats.dateTime(photo.createdAt, photo.utcOffsetMin)}
+            title={formats.date(photo.createdAt, photo.utcOffsetMin)}
             backTo="/gallery"
             actions={
                 <>

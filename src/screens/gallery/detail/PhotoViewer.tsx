@@ -1,6 +1,11 @@
 import { Image } from 'expo-image'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import {
+    StyleSheet,
+    useWindowDimensions,
+    View,
+    type ViewStyle,
+} from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { IconAction } from '../../../components/IconAction'
@@ -11,6 +16,10 @@ import { useViewerGestures, type Step } from './useViewerGestures'
 
 /** Leaves the caption in sight, which shows that the page scrolls. */
 const MAX_SHARE_OF_HEIGHT = 0.62
+
+/** What a browser may do with a touch. The detector's own setting is undone by whichever gesture is disabled. */
+const browserTouch = (zoomed: boolean) =>
+    ({ touchAction: zoomed ? 'none' : 'pan-y' }) as ViewStyle
 
 interface PhotoViewerProps {
     readonly photo: StampedPhoto
@@ -51,11 +60,8 @@ export function PhotoViewer({
         )
 
     return (
-        <View>
-            <GestureDetector
-                gesture={gesture}
-                touchAction={zoomed ? 'none' : 'pan-y'}
-            >
+        <View style={browserTouch(zoomed)}>
+            <GestureDetector gesture={gesture} touchAction="pan-y">
                 <View collapsable={false} style={[styles.frame, frame]}>
                     <Animated.View style={[frame, stripStyle]}>
                         {beside(previous, -width)}

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { WarningStrip } from '../../../components/WarningStrip'
 import { useAppTheme } from '../../../context/themes'
+import { retryFailedShots } from '../../../services/capture/stampQueue'
 import { restorePhotos } from '../../../services/photos/restoring'
 import { useStamping } from '../../../stores/stamping'
 
@@ -31,6 +32,10 @@ export function GalleryStatus({ readFailed }: GalleryStatusProps) {
                 <WarningStrip
                     icon="alert-outline"
                     text={t('gallery.notStamped', { count: failed.length })}
+                    action={{
+                        label: t('common.retry'),
+                        onPress: retryFailedShots,
+                    }}
                 />
             )}
             {waiting.length > 0 && (
