@@ -9,6 +9,7 @@ import { expect, test } from './support/test'
 
 test.use({ cameraSize: { width: 1200, height: 1600 } })
 
+const PYTHON = process.env.PYTHON ?? 'python3'
 const BURST = 8
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 
@@ -23,7 +24,7 @@ async function exportAll(page) {
     await startExport(page)
     const download = await downloading
     const reader = join(__dirname, 'support/read_export.py')
-    const json = execFileSync('python3', [reader, await download.path()], {
+    const json = execFileSync(PYTHON, [reader, await download.path()], {
         maxBuffer: 1e8,
     })
     return { name: download.suggestedFilename(), ...JSON.parse(String(json)) }

@@ -80,6 +80,19 @@ it('picks a whole day and deletes it once the user confirms', async () => {
     expect(screen.getByText('Select')).toBeVisible()
 })
 
+it('takes the back button only to end a selection', async () => {
+    storePhotos(TWO_DAYS)
+    const { screen, press, act } = await openGallery()
+    const remove = jest.fn()
+    const listen = jest
+        .spyOn(require('react-native').BackHandler, 'addEventListener')
+        .mockReturnValue({ remove })
+    await press('Select')
+    await act(() => expect(listen.mock.lastCall[1]()).toBe(true))
+    expect(screen.getByText('Select')).toBeVisible()
+    expect(remove).toHaveBeenCalledTimes(1)
+})
+
 it('exports what several searches found, and can share it again', async () => {
     storePhotos(TWO_DAYS)
     const { screen, type, press } = await openGallery()

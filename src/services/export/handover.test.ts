@@ -9,6 +9,7 @@ import { disk, freeBytes, putFile } from '../../test/phone/disk'
 import { faults } from '../../test/phone/faults'
 import { system } from '../../test/phone/system'
 import { ALL_FIELDS } from '../../test/photos'
+import { wakeLocks } from '../../test/standIns/expo-keep-awake'
 
 beforeEach(startProcess)
 
@@ -119,6 +120,13 @@ it('leaves no part of a ZIP after a fault, a cancel or a kill at any step', asyn
         expect(disk.files).toEqual(before)
     }
     expect(system.shared).toHaveLength(1)
+})
+
+it('keeps the screen on for just as long as it runs', async () => {
+    const running = handOver(storePhotos(plainPhotos(1)))
+    expect(wakeLocks.tags.size).toBe(1)
+    await running
+    expect(wakeLocks.tags.size).toBe(0)
 })
 
 it('runs one export after a double tap', async () => {

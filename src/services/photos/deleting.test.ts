@@ -13,7 +13,7 @@ import { storage } from '../../test/standIns/@react-native-async-storage+async-s
 async function deletePhotos(photos) {
     startProcess()
     const deleting = require('./deleting').deletePhotos(photos)
-    await jest.runAllTimersAsync()
+    await jest.advanceTimersByTimeAsync(1000)
     return { deleting }
 }
 
@@ -22,7 +22,7 @@ async function relaunch() {
     startProcess()
     await require('./tidyUp').tidyUpPhotos()
     const restoring = require('./restoring').restorePhotos()
-    await jest.runAllTimersAsync()
+    await jest.advanceTimersByTimeAsync(1000)
     await restoring
 }
 

@@ -15,7 +15,7 @@ async function restore() {
     startProcess()
     const { photos } = require('../../stores/photos')
     void require('./restoring').restorePhotos()
-    await jest.runAllTimersAsync()
+    await jest.advanceTimersByTimeAsync(1000)
     return [...photos.store.getState().records].reverse()
 }
 

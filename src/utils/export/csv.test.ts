@@ -15,7 +15,7 @@ const csvOf = (...changes) =>
 
 /** RFC 4180, written out so that papaparse does not judge itself. */
 function read(csv) {
-    const cell = /(?:"((?:[^"]|"")*)"|([^",\r\n]*))(,|\r\n)/gy
+    const cell = /(?:"((?:[^"]|"")*)"|([^",\r\n]*))(,|\r\n)/g
     const lines = [[]]
     for (const [, quoted, bare, end] of csv.slice(1).matchAll(cell)) {
         lines.at(-1).push(bare ?? quoted.replaceAll('""', '"'))

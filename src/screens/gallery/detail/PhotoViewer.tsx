@@ -17,7 +17,7 @@ import { useViewerGestures, type Step } from './useViewerGestures'
 /** Leaves the caption in sight, which shows that the page scrolls. */
 const MAX_SHARE_OF_HEIGHT = 0.62
 
-/** What a browser may do with a touch. The detector's own setting is undone by whichever gesture is disabled. */
+/** What a browser may do with a touch. A zoomed picture keeps every drag for itself. */
 const browserTouch = (zoomed: boolean) =>
     ({ touchAction: zoomed ? 'none' : 'pan-y' }) as ViewStyle
 

@@ -25,6 +25,12 @@ const SLOP = 12
 const FLING_S = 0.15
 const TIMING = { duration: 160 }
 
+/** For a browser. Each gesture needs it, because an update of its settings drops the detector's. */
+const lettingThePageScroll = <T>(config: T): T => ({
+    ...config,
+    touchAction: 'pan-y',
+})
+
 export type Step = -1 | 1
 
 interface Viewer {
@@ -57,62 +63,70 @@ export function useViewerGestures({
         scheduleOnRN(setZoomed, !zoomed)
     }
 
-    const doubleTap = useTapGesture({
-        numberOfTaps: 2,
-        maxDistance: 2 * SLOP,
-        onActivate: toggleZoom,
-    })
-    const pinch = usePinchGesture({
-        onUpdate: ({ scaleChange, focalX, focalY }) => {
-            'worklet'
-            const point = { x: focalX, y: focalY }
-            const next = zoomAt(zoom.get(), scaleChange, point, frame)
-            zoom.set(keepInFrame(next, picture, frame))
-        },
-        onDeactivate: () => {
-            'worklet'
-            scheduleOnRN(setZoomed, zoom.get().scale > 1)
-        },
-    })
-    const drag = usePanGesture({
-        enabled: zoomed,
-        // Sooner than the page starts to scroll.
-        minDistance: 2,
-        averageTouches: true,
-        onUpdate: ({ changeX, changeY }) => {
-            'worklet'
-            const { scale, x, y } = zoom.get()
-            const next = { scale, x: x + changeX, y: y + changeY }
-            zoom.set(keepInFrame(next, picture, frame))
-        },
-    })
-    const swipe = usePanGesture({
-        enabled: !zoomed,
-        maxPointers: 1,
-        activeOffsetX: [-SLOP, SLOP],
-        failOffsetY: [-SLOP, SLOP],
-        onUpdate: ({ translationX }) => {
-            'worklet'
-            const free = translationX < 0 ? hasNext : hasPrevious
-            swiped.set(free ? translationX : translationX / 4)
-        },
-        onDeactivate: ({ translationX, velocityX, canceled }) => {
-            'worklet'
-            const reach = translationX + velocityX * FLING_S
-            const step = reach < 0 ? 1 : -1
-            const free = step === 1 ? hasNext : hasPrevious
-            if (canceled || !free || Math.abs(reach) < frame.width / 4) {
-                swiped.set(withTiming(0, TIMING))
-                return
-            }
-            swiped.set(
-                withTiming(-step * frame.width, TIMING, () => {
-                    'worklet'
-                    scheduleOnRN(onStep, step)
-                }),
-            )
-        },
-    })
+    const doubleTap = useTapGesture(
+        lettingThePageScroll({
+            numberOfTaps: 2,
+            maxDistance: 2 * SLOP,
+            onActivate: toggleZoom,
+        }),
+    )
+    const pinch = usePinchGesture(
+        lettingThePageScroll({
+            onUpdate: ({ scaleChange, focalX, focalY }) => {
+                'worklet'
+                const point = { x: focalX, y: focalY }
+                const next = zoomAt(zoom.get(), scaleChange, point, frame)
+                zoom.set(keepInFrame(next, picture, frame))
+            },
+            onDeactivate: () => {
+                'worklet'
+                scheduleOnRN(setZoomed, zoom.get().scale > 1)
+            },
+        }),
+    )
+    const drag = usePanGesture(
+        lettingThePageScroll({
+            enabled: zoomed,
+            // Sooner than the page starts to scroll.
+            minDistance: 2,
+            averageTouches: true,
+            onUpdate: ({ changeX, changeY }) => {
+                'worklet'
+                const { scale, x, y } = zoom.get()
+                const next = { scale, x: x + changeX, y: y + changeY }
+                zoom.set(keepInFrame(next, picture, frame))
+            },
+        }),
+    )
+    const swipe = usePanGesture(
+        lettingThePageScroll({
+            enabled: !zoomed,
+            maxPointers: 1,
+            activeOffsetX: [-SLOP, SLOP],
+            failOffsetY: [-SLOP, SLOP],
+            onUpdate: ({ translationX }) => {
+                'worklet'
+                const free = translationX < 0 ? hasNext : hasPrevious
+                swiped.set(free ? translationX : translationX / 4)
+            },
+            onDeactivate: ({ translationX, velocityX, canceled }) => {
+                'worklet'
+                const reach = translationX + velocityX * FLING_S
+                const step = reach < 0 ? 1 : -1
+                const free = step === 1 ? hasNext : hasPrevious
+                if (canceled || !free || Math.abs(reach) < frame.width / 4) {
+                    swiped.set(withTiming(0, TIMING))
+                    return
+                }
+                swiped.set(
+                    withTiming(-step * frame.width, TIMING, () => {
+                        'worklet'
+                        scheduleOnRN(onStep, step)
+                    }),
+                )
+            },
+        }),
+    )
 
     return {
         gesture: useSimultaneousGestures(doubleTap, pinch, drag, swipe),

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ProgressBar, Text } from 'react-native-paper'
@@ -14,8 +13,6 @@ export function ExportProgress({
     job: { done, total, cancel },
 }: ExportProgressProps) {
     const { t } = useTranslation()
-    // iOS suspends the app, and the export with it, when the screen locks.
-    useKeepAwake(undefined, { suppressDeactivateWarnings: true })
     const text = t('gallery.export.progress', { done, total })
     return (
         <BottomBar>
