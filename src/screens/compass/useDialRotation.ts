@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import { Animated, Easing, Platform } from 'react-native'
+import { Animated, Platform } from 'react-native'
 import { watchHeading } from '../../services/sensors/heading'
 import { shortestTurnDeg } from '../../utils/heading/attitude'
 
@@ -21,7 +21,7 @@ export function useDialRotation(offsetDeg: number, enabled: boolean) {
         Animated.timing(turnedDeg, {
             toValue: targetRef.current,
             duration: GLIDE_MS,
-            easing: Easing.linear,
+            easing: (progress) => progress,
             useNativeDriver: Platform.OS !== 'web',
             isInteraction: false,
         }).start()

@@ -4,6 +4,7 @@ import {
     PermissionStatus,
     requestForegroundPermissionsAsync,
 } from 'expo-location'
+import { AppState } from 'react-native'
 import {
     givesFixes,
     useLocationState,
@@ -28,6 +29,14 @@ export async function refreshLocationAccess(): Promise<LocationAccess> {
         givesFixes(access) ? { access } : { access, fix: null, lastFix: null },
     )
     return access
+}
+
+/** Reads the access now, and again whenever the user comes back, perhaps from the system settings. */
+export function followLocationAccess(): void {
+    void refreshLocationAccess()
+    AppState.addEventListener('change', (state) => {
+        if (state === 'active') void refreshLocationAccess()
+    })
 }
 
 /** Shows the system's prompt, if the system still offers it. */

@@ -2,7 +2,6 @@ import { useFocusEffect } from 'expo-router'
 import { AppState } from 'react-native'
 import { givesFixes, useLocationState } from '../../stores/location'
 import type { Fix } from '../../utils/geo/fix'
-import { refreshLocationAccess } from './access'
 import { expireFix, startReceiver } from './receiver'
 
 let holders = 0
@@ -24,10 +23,7 @@ function switchReceiver() {
 }
 
 useLocationState.subscribe(switchReceiver)
-AppState.addEventListener('change', (state) => {
-    switchReceiver()
-    if (state === 'active') void refreshLocationAccess()
-})
+AppState.addEventListener('change', switchReceiver)
 
 /** Keeps fixes coming into the location store until the returned function is called. */
 export function holdLocation(): () => void {
