@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import type { FileData, Files } from './types'
 
 const rootOf = (path: string) =>
@@ -33,6 +33,15 @@ export const files: Files = {
         }),
     readText: (path) => fileAt(path).text(),
     readBytes: (path) => fileAt(path).bytes(),
+    readRange: async (path, start, length) => {
+        const handle = fileAt(path).open(FileMode.ReadOnly)
+        try {
+            handle.offset = start
+            return await handle.readBytes(length)
+        } finally {
+            handle.close()
+        }
+    },
     write: (path, data) => put(path, data, false),
     append: (path, data) => put(path, data, true),
     openWriter: async (path) => {

@@ -53,6 +53,10 @@ export const files: Files = {
     readText: async (path) => (await fileAt(path)).text(),
     readBytes: async (path) =>
         new Uint8Array(await (await fileAt(path)).arrayBuffer()),
+    readRange: async (path, start, length) => {
+        const range = (await fileAt(path)).slice(start, start + length)
+        return new Uint8Array(await range.arrayBuffer())
+    },
     write: (path, data) => put(path, data, false),
     append: (path, data) => put(path, data, true),
     openWriter: async (path) => (await handleAt(path, true)).createWritable(),

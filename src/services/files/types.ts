@@ -20,6 +20,12 @@ export interface Files {
     size(path: string): Promise<number | null>
     readText(path: string): Promise<string>
     readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>
+    /** Up to `length` bytes from `start` on; none past the end. */
+    readRange(
+        path: string,
+        start: number,
+        length: number,
+    ): Promise<Uint8Array<ArrayBuffer>>
     /** Not atomic: a kill can leave a part of the data. */
     write(path: string, data: FileData): Promise<void>
     append(path: string, data: FileData): Promise<void>

@@ -29,6 +29,8 @@ class Entry {
     }
 }
 
+export const FileMode = { ReadOnly: 'r' }
+
 export class File extends Entry {
     get exists() {
         return disk.files.has(this.path)
@@ -39,6 +41,20 @@ export class File extends Entry {
     async bytes() {
         disk.reads.push(this.path)
         return new Uint8Array(bytesAt(this.uri))
+    }
+    open() {
+        bytesAt(this.uri)
+        const readAll = () => this.bytes()
+        return {
+            offset: 0,
+            async readBytes(length) {
+                const start = this.offset
+                const bytes = (await readAll()).slice(start, start + length)
+                this.offset += bytes.length
+                return bytes
+            },
+            close: () => undefined,
+        }
     }
     async text() {
         return Buffer.from(await this.bytes()).toString()
