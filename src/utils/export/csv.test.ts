@@ -15,9 +15,10 @@ const csvOf = (...changes) =>
 
 /** RFC 4180, written out so that papaparse does not judge itself. */
 function read(csv) {
-    const cell = /(?:"((?:[^"]|"")*)"|([^",\r\n]*))(,|\r\n)/g
+    const cell = /(?:"((?:[^"]|"")*)"|([^",\r\n]*))(,|\r\n)/y
     const lines = [[]]
-    for (const [, quoted, bare, end] of csv.slice(1).matchAll(cell)) {
+    for (cell.lastIndex = 1; cell.lastIndex < csv.length;) {
+        const [, quoted, bare, end] = cell.exec(csv)
         lines.at(-1).push(bare ?? quoted.replaceAll('""', '"'))
         if (end === '\r\n') lines.push([])
     }
