@@ -37,6 +37,7 @@ async function shootAt(page, phone, n) {
     await expect(
         page.getByText(`${(-lat).toFixed(6)}°S 70.650000°W`).first(),
     ).toBeVisible()
+    await expect(button(page, 'Take photo')).toBeEnabled()
     // Returns once the shutter is free again, which is when the raw picture is safe.
     await button(page, 'Take photo').evaluate(
         (shutter) =>
@@ -55,10 +56,15 @@ test('a burst with a reload in the middle is handed over once, and CSV, KML and 
     phone,
 }) => {
     await phone.open('/camera')
-    const latitudes = []
-    for (let n = 0; n < BURST / 2; n++)
+    const latitudes = [await shootAt(page, phone, 0)]
+    await expect.poll(() => photoRecords(page)).toHaveLength(1)
+    // The next shot sticks at its checksum, so the reload meets unfinished shots on any machine.
+    await page.evaluate(() => {
+        crypto.subtle.digest = () => new Promise(() => undefined)
+    })
+    for (let n = 1; n < BURST / 2; n++)
         latitudes.push(await shootAt(page, phone, n))
-    expect((await photoRecords(page)).length).toBeLessThan(BURST / 2)
+    expect(await photoRecords(page)).toHaveLength(1)
     await page.reload()
     for (let n = BURST / 2; n < BURST; n++)
         latitudes.push(await shootAt(page, phone, n))
