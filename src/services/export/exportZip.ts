@@ -26,16 +26,6 @@ interface Job {
     readonly onProgress: (photosDone: number) => void
 }
 
-/** A file that cannot be read counts as missing, so that it does not hold back the others. */
-async function readPhoto({ fileUri }: StampedPhoto) {
-    try {
-        const sha256 = await files.sha256(fileUri)
-        return { sha256, bytes: await files.readBytes(fileUri) }
-    } catch {
-        return null
-    }
-}
-
 async function writeZip(
     photos: readonly StampedPhoto[],
     { signal, onProgress }: Job,
@@ -46,7 +36,9 @@ async function writeZip(
     let bytes = 0
     try {
         const flaws = await writeArchive(photos, {
-            read: readPhoto,
+            // A file that cannot be read counts as missing, so that it does not hold back the others.
+            sha256: (photo) => files.sha256(photo).catch(() => null),
+            readRange: (...range) => files.readRange(...range),
             write: async (chunk) => {
                 await writer.write(chunk)
                 bytes += chunk.length

@@ -8,13 +8,16 @@ import { exportRow, type ExportRow, type FileCheck } from './row'
 type Bytes = Uint8Array<ArrayBuffer>
 
 /** Without a JIT, the CRC-32 of this much takes about a frame. The screen gets its turn during each write. */
-const CHUNK_BYTES = 256 * 1024
+const CHUNK_BYTES = 128 * 1024
 
 export interface ArchiveIo {
-    /** Null if the file is gone. */
-    readonly read: (
-        photo: StampedPhoto,
-    ) => Promise<{ bytes: Bytes; sha256: string } | null>
+    /** Of the file as it is now; null if it is gone. */
+    readonly sha256: (path: string) => Promise<string | null>
+    readonly readRange: (
+        path: string,
+        start: number,
+        length: number,
+    ) => Promise<Bytes>
     /** If it rejects, so does the whole job, at once. */
     readonly write: (bytes: Bytes) => Promise<void>
     readonly onProgress: (photosDone: number) => void
@@ -26,13 +29,23 @@ export interface Flaw {
     readonly check: Exclude<FileCheck, 'unchanged'>
 }
 
-function* chunksOf(bytes: Bytes) {
-    for (let start = 0; start < bytes.length; start += CHUNK_BYTES)
-        yield bytes.subarray(start, start + CHUNK_BYTES)
+/** Gives an entry's next bytes at each call, and none at its end. */
+type Source = () => Promise<Bytes> | Bytes
+
+function fileSource(path: string, readRange: ArchiveIo['readRange']): Source {
+    let start = 0
+    return async () => {
+        const bytes = await readRange(path, start, CHUNK_BYTES)
+        start += bytes.length
+        return bytes
+    }
 }
 
-function* encoded(parts: Iterable<string>) {
-    for (const part of parts) yield strToU8(part)
+function textSource(parts: Iterator<string>): Source {
+    return () => {
+        const part = parts.next()
+        return strToU8(part.done ? '' : part.value)
+    }
 }
 
 /** fflate hands out its bytes at once; this waits for the disk before it feeds in more. */
@@ -46,16 +59,17 @@ function openZip(write: ArchiveIo['write']) {
         for (const bytes of pending.splice(0)) await write(bytes)
     }
     return {
-        async add(name: string, date: Date, chunks: Iterable<Uint8Array>) {
+        async add(name: string, date: Date, source: Source) {
             // Stored as it is: a JPEG does not shrink.
             const entry = new ZipPassThrough(name)
             entry.mtime = date
             zip.add(entry)
-            for (const chunk of chunks) {
-                entry.push(chunk)
+            for (let ended = false; !ended;) {
+                const bytes = await source()
+                ended = bytes.length === 0
+                entry.push(bytes, ended)
                 await flush()
             }
-            entry.push(new Uint8Array(), true)
         },
         async end() {
             zip.end()
@@ -64,20 +78,24 @@ function openZip(write: ArchiveIo['write']) {
     }
 }
 
-/** Streams the photos, photos.csv and photos.kml as one ZIP, holding one photo at a time. */
+/** Streams the photos, photos.csv and photos.kml as one ZIP, holding one chunk at a time. */
 export async function writeArchive(
     photos: readonly StampedPhoto[],
-    { read, write, onProgress }: ArchiveIo,
+    { sha256, readRange, write, onProgress }: ArchiveIo,
 ): Promise<Flaw[]> {
     const zip = openZip(write)
     async function addPhoto(
         photo: StampedPhoto,
         name: string,
     ): Promise<FileCheck> {
-        const file = await read(photo)
-        if (!file) return 'missing'
-        await zip.add(name, entryDate(photo), chunksOf(file.bytes))
-        return file.sha256 === photo.sha256 ? 'unchanged' : 'changed'
+        const sum = await sha256(photo.fileUri)
+        if (sum === null) return 'missing'
+        await zip.add(
+            name,
+            entryDate(photo),
+            fileSource(photo.fileUri, readRange),
+        )
+        return sum === photo.sha256 ? 'unchanged' : 'changed'
     }
 
     const entries = numberedNames(photos)
@@ -92,8 +110,8 @@ export async function writeArchive(
 
     // Not today's date, which is mostly that of the photos.
     const date = entryDate(entries.at(-1)?.photo)
-    await zip.add('photos.csv', date, encoded(csvParts(rows)))
-    await zip.add('photos.kml', date, encoded(kmlParts(rows)))
+    await zip.add('photos.csv', date, textSource(csvParts(rows)))
+    await zip.add('photos.kml', date, textSource(kmlParts(rows)))
     await zip.end()
     return flaws
 }

@@ -48,7 +48,7 @@ export const gallery = {
         failed: 'The ZIP could not be written. Free some storage space and try again.',
         flawed_one: '{{count}} photo is not as it was saved',
         flawed_other: '{{count}} photos are not as they were saved',
-        flawsHint: 'The ZIP is ready, and photos.csv says so too.',
+        flawsHint: 'The ZIP is ready, and photos.csv records this.',
         changed: 'Changed since it was saved',
         missing: 'File is missing',
         more: 'and {{count}} more',
