@@ -1,29 +1,11 @@
+import { SENSORS } from './support/phone'
 import { expect, test } from './support/test'
 
 const SEATTLE = { lat: 47.6, lon: -122.3, altitudeM: 50 }
 
-/** Lays the device flat, with its top towards a magnetic heading. */
-async function point({ devtools }, degrees) {
-    const half = (-degrees * Math.PI) / 360
-    const type = 'absolute-orientation'
-    await devtools
-        .send('Emulation.setSensorOverrideEnabled', { enabled: true, type })
-        .catch(() => undefined)
-    await devtools.send('Emulation.setSensorOverrideReadings', {
-        type,
-        reading: {
-            quaternion: { x: 0, y: 0, z: Math.sin(half), w: Math.cos(half) },
-        },
-    })
-}
-
-test.use({
-    permissions: ['geolocation', 'accelerometer', 'gyroscope', 'magnetometer'],
-})
-
 test('check 1: North reference', async ({ page, phone }) => {
     await phone.moveTo(SEATTLE)
-    await point(phone, 350)
+    await phone.face(350)
     await phone.open('/')
     const heading = page.getByTestId('heading')
     await expect(heading).toHaveText('N350°Magnetic')
@@ -46,10 +28,10 @@ test('says so where the browser has no sensor', async ({ page, phone }) => {
 })
 
 test.describe(() => {
-    test.use({ permissions: ['accelerometer', 'gyroscope', 'magnetometer'] })
+    test.use({ permissions: SENSORS })
 
     test('check 12: Location refused', async ({ page, phone }) => {
-        await point(phone, 90)
+        await phone.face(90)
         await page.goto('/')
         await page.getByRole('button', { name: 'Continue' }).click()
         await expect(page.getByTestId('heading')).toHaveText('E90°Magnetic')

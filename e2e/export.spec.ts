@@ -149,7 +149,7 @@ const blankPhotos = (specs) =>
 test('captions stay text in the CSV and the KML', async ({ page, phone }) => {
     const captions = ['=1+1', '<b>&', 'two\r\n"lines", one cell', 'Größe 🥾']
     const photos = blankPhotos(captions.map((caption) => ({ caption })))
-    await storePhotos(phone, page, photos)
+    await storePhotos(phone, photos)
     await phone.open('/gallery')
     const { rows, pins } = await exportAll(page)
     expect(rows.map(({ caption }) => caption)).toEqual(
@@ -162,7 +162,7 @@ test('an export shows its progress, and Cancel leaves nothing', async ({
     page,
     phone,
 }) => {
-    await storePhotos(phone, page, blankPhotos([{}, {}, {}]))
+    await storePhotos(phone, blankPhotos([{}, {}, {}]))
     await phone.open('/gallery')
     // Each photo waits at its checksum until the test lets it through.
     await page.evaluate(() => {

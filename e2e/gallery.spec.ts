@@ -66,7 +66,7 @@ test('a photo is found, shared byte for byte, and deleted', async ({
     phone,
 }) => {
     const photos = await threePhotos()
-    await storePhotos(phone, page, photos)
+    await storePhotos(phone, photos)
     await phone.open('/gallery')
     await expect(tiles(page)).toHaveCount(3)
     await expect(tiles(page).locator('img').first()).toHaveJSProperty(
@@ -99,7 +99,7 @@ test('fingers swipe, pinch, drag and scroll the detail view', async ({
     phone,
 }) => {
     const photos = await threePhotos()
-    await storePhotos(phone, page, photos)
+    await storePhotos(phone, photos)
     await phone.open(`/photo/${photos.records[2].id}`)
     const box = async () => (await picture(page).boundingBox()) ?? {}
     const along = (fromX, toX) => [
@@ -141,7 +141,7 @@ test('a long press starts a selection, and a heading picks its day', async ({
     page,
     phone,
 }) => {
-    await storePhotos(phone, page, await threePhotos())
+    await storePhotos(phone, await threePhotos())
     await phone.open('/gallery')
     await tiles(page).first().click({ delay: 900 })
     await expect(page.getByText('1 selected')).toBeVisible()
@@ -155,7 +155,7 @@ test('the Gallery comes back from its files, with a new caption', async ({
     phone,
     site,
 }) => {
-    await storePhotos(phone, page, await threePhotos())
+    await storePhotos(phone, await threePhotos())
     await phone.open('/gallery')
     await tiles(page).first().click()
     await page.getByRole('button', { name: /Edit caption/ }).click()

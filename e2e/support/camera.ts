@@ -84,7 +84,9 @@ export async function appFile(page, path) {
 /** Presses the shutter, and returns the record and the JPEG once they are saved. */
 export async function takePhoto(page) {
     const before = (await photoRecords(page)).length
-    await page.getByRole('button', { name: 'Take photo' }).click()
+    await page
+        .getByRole('button', { name: /Take photo|Foto aufnehmen/ })
+        .click()
     await expect
         .poll(async () => (await photoRecords(page)).length, {
             timeout: 60_000,

@@ -1,11 +1,13 @@
 export const ZERMATT = { lat: 46.0207, lon: 7.7491, altitudeM: 1608 }
 
+export const SENSORS = ['accelerometer', 'gyroscope', 'magnetometer']
+
 export const PHONE_CONTEXT = {
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Europe/Zurich',
     hasTouch: true,
-    permissions: ['geolocation', 'camera'],
+    permissions: ['geolocation', 'camera', ...SENSORS],
 }
 
 /** Drives a page as a phone: where it is, what it has stored, and opening the app. */
@@ -50,6 +52,34 @@ export async function attachPhone(page, url) {
             await page.goto(`${url}/metadata.json`)
             await page.evaluate(putRows, Object.entries(rows))
         },
+        /** Stores files, by path, after `storeRows`. */
+        storeFiles: (files) =>
+            page.evaluate(
+                putFiles,
+                Object.entries(files).map(([path, content]) => [
+                    path,
+                    Buffer.from(content).toString('base64'),
+                ]),
+            ),
+        /** Lays the phone flat, with its top towards a magnetic heading. Once, before the app opens. */
+        face: async (degrees) => {
+            const half = (-degrees * Math.PI) / 360
+            const type = 'absolute-orientation'
+            const quaternion = {
+                x: 0,
+                y: 0,
+                z: Math.sin(half),
+                w: Math.cos(half),
+            }
+            await devtools.send('Emulation.setSensorOverrideEnabled', {
+                enabled: true,
+                type,
+            })
+            await devtools.send('Emulation.setSensorOverrideReadings', {
+                type,
+                reading: { quaternion },
+            })
+        },
         /** Opens the app past the welcome. Settings that are not given take their defaults. */
         open: async (path, settings = {}) => {
             await phone.storeRows({ settings: { welcomed: true, ...settings } })
@@ -70,4 +100,19 @@ async function putRows(rows) {
             .put(JSON.stringify({ version: 1, state: { value } }), key)
     }
     await new Promise((resolve) => (transaction.oncomplete = resolve))
+}
+
+async function putFiles(files) {
+    for (const [path, base64] of files) {
+        const names = path.split('/')
+        let folder = await navigator.storage.getDirectory()
+        for (const name of names.slice(0, -1))
+            folder = await folder.getDirectoryHandle(name, { create: true })
+        const file = await folder.getFileHandle(names.at(-1), { create: true })
+        const stream = await file.createWritable()
+        await stream.write(
+            Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)),
+        )
+        await stream.close()
+    }
 }

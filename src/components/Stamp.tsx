@@ -35,7 +35,7 @@ export function Stamp({ lines, corner, picture }: StampProps) {
         textAlign: side,
     } as const
     return (
-        <View style={[styles.plate, plate]}>
+        <View testID="stamp" style={[styles.plate, plate]}>
             {lines.map((line, row) => (
                 <Text
                     key={row}

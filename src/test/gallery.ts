@@ -2,8 +2,7 @@ import { strFromU8, unzipSync } from 'fflate'
 import { disk, putFile, putRow, rowValue } from './phone/disk'
 import { system } from './phone/system'
 import { photoFiles, photoRecord } from './photos'
-
-const SHARD_SIZE = 25
+import { shardRows } from './shardRows'
 
 /** Leaves photos on the phone as an earlier run would have: one for each set of changes, oldest first. */
 export function storePhotos(changes) {
@@ -13,12 +12,8 @@ export function storePhotos(changes) {
         for (const [path, content] of Object.entries(contents))
             putFile(`documents/${path}`, content)
     })
-    for (let first = 0; first < records.length; first += SHARD_SIZE) {
-        putRow(
-            `photos:${first / SHARD_SIZE + 1}`,
-            records.slice(first, first + SHARD_SIZE).reverse(),
-        )
-    }
+    for (const [key, row] of Object.entries(shardRows('photos', records)))
+        putRow(key, row)
     return records
 }
 

@@ -10,14 +10,6 @@ import { wakeLocks } from '../../test/standIns/expo-keep-awake'
 import { AscentTracker } from '../../utils/altitude/ascentTracker'
 import { parseRecording } from '../../utils/altitude/csv'
 
-// Reanimated's mock cannot drive a swipe. The rows' menus do the same.
-jest.mock(
-    'react-native-gesture-handler/ReanimatedSwipeable',
-    () =>
-        ({ children }) =>
-            children,
-)
-
 const stored = () => rowValue('altitudeSessions:1')
 
 async function climbStairs() {

@@ -4,12 +4,6 @@ import { faults } from '../../test/phone/faults'
 import { mapLibre } from '../../test/phone/map'
 import { savedPlaceRows } from '../../test/savedPlaceRows'
 
-// Reanimated's mock cannot run the swipe, so these tests use each row's menu.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
-    __esModule: true,
-    default: ({ children }) => children,
-}))
-
 const HUT = { lat: 45.9822, lon: 7.677 }
 const drawnPlaces = () =>
     mapLibre.sources
