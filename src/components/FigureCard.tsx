@@ -21,9 +21,16 @@ export function FigureCard({ figures, children }: FigureCardProps) {
     const { colors } = useAppTheme()
     const { width, fontScale } = useWindowDimensions()
     const column = { width: width / fontScale < 280 ? '100%' : '50%' } as const
+    const narrow = width < 360
     const muted = { color: colors.onSurfaceVariant }
     return (
-        <View style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
+        <View
+            style={[
+                styles.card,
+                narrow && styles.narrowCard,
+                { backgroundColor: colors.surfaceVariant },
+            ]}
+        >
             {children}
             <View style={styles.grid}>
                 {figures.map(({ label, value, note }) => (
@@ -35,7 +42,12 @@ export function FigureCard({ figures, children }: FigureCardProps) {
                         <Text variant="bodyMedium" style={muted}>
                             {label}
                         </Text>
-                        <Text variant="titleLarge">{value}</Text>
+                        <Text
+                            variant="titleLarge"
+                            style={narrow && styles.narrowValue}
+                        >
+                            {value}
+                        </Text>
                         {note !== undefined && (
                             <Text variant="bodySmall" style={muted}>
                                 {note}
@@ -51,5 +63,7 @@ export function FigureCard({ figures, children }: FigureCardProps) {
 const styles = StyleSheet.create({
     card: { marginHorizontal: 16, padding: 16, gap: 16, borderRadius: 12 },
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
-    figure: { paddingRight: 8 },
+    figure: { paddingRight: 4 },
+    narrowCard: { paddingLeft: 12, paddingRight: 4 },
+    narrowValue: { fontSize: 20 },
 })

@@ -33,6 +33,8 @@ export function RecordRow({
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const swipeable = useRef<SwipeableMethods>(null)
+    // In a browser, the mouse button that ends a swipe also clicks the row.
+    const swiping = useRef(false)
     const [menuOpen, setMenuOpen] = useState(false)
 
     const fromMenu = (action: () => void) => () => {
@@ -51,6 +53,12 @@ export function RecordRow({
             containerStyle={{ backgroundColor: colors.surfaceVariant }}
             renderLeftActions={() => underlay('pencil', colors.primary)}
             renderRightActions={() => underlay('delete', colors.error)}
+            onSwipeableOpenStartDrag={() => {
+                swiping.current = true
+            }}
+            onSwipeableClose={() => {
+                swiping.current = false
+            }}
             onSwipeableOpen={(direction) => {
                 swipeable.current?.close()
                 if (direction === SwipeDirection.RIGHT) onEdit()
@@ -62,7 +70,9 @@ export function RecordRow({
                     <ListRow
                         title={title}
                         description={description}
-                        onPress={onPress}
+                        onPress={() => {
+                            if (!swiping.current) onPress()
+                        }}
                     />
                 </View>
                 <IconAction

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         paddingHorizontal: 4,
     },
-    title: { flex: 1, marginHorizontal: 4 },
+    title: { flex: 1, margin: 4 },
     titleAlone: { marginLeft: 12 },
     content: { flexGrow: 1, paddingBottom: 24 },
 })

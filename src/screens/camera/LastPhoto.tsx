@@ -1,26 +1,13 @@
-import { Image } from 'expo-image'
 import { router } from 'expo-router'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Icon, Text } from 'react-native-paper'
 import { useStore } from 'zustand'
+import { Thumbnail } from '../../components/Thumbnail'
 import { PHOTO_COLORS } from '../../context/palettes'
-import { useFileUri } from '../../services/files/useFileUri'
-import { thumbnailPath } from '../../services/photos/paths'
 import { photos } from '../../stores/photos'
 import { useStamping } from '../../stores/stamping'
-
-interface ThumbnailProps {
-    readonly fileUri: string
-}
-
-function Thumbnail({ fileUri }: ThumbnailProps) {
-    const uri = useFileUri(thumbnailPath(fileUri))
-    return uri ? (
-        <Image source={{ uri }} accessibilityLabel="" style={styles.picture} />
-    ) : null
-}
 
 /** The newest photo, and how many more are still being stamped. */
 export function LastPhoto() {
@@ -48,7 +35,7 @@ export function LastPhoto() {
                 }}
             >
                 {last ? (
-                    <Thumbnail fileUri={last.fileUri} />
+                    <Thumbnail photo={last} fit="cover" />
                 ) : (
                     <Icon
                         source="image-outline"
@@ -88,7 +75,6 @@ const styles = StyleSheet.create({
         backgroundColor: PHOTO_COLORS.control,
     },
     pressed: { opacity: 0.6 },
-    picture: { width: 56, height: 56 },
     badge: {
         position: 'absolute',
         top: -8,

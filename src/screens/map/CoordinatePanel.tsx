@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
     chosen: { fontSize: 18, lineHeight: 26 },
     row: { flexDirection: 'row', alignItems: 'center' },
     grids: { flex: 1 },
-    gridName: { width: 48 },
+    gridName: { minWidth: 48, paddingRight: 4 },
 })

@@ -18,6 +18,7 @@ export function NoticeBar() {
                 visible
                 duration={SHOWN_FOR_MS}
                 wrapperStyle={[styles.wrapper, { top: top + 52 }]}
+                icon="close"
                 iconAccessibilityLabel={t('common.close')}
                 onIconPress={dismissNotice}
                 onDismiss={dismissNotice}

@@ -11,7 +11,7 @@ export const weather = {
     humidity: 'Luftfeuchte',
     cloudCover: 'Bewölkung',
     visibility: 'Sichtweite',
-    seaLevelPressure: 'Druck auf Meereshöhe',
+    seaLevelPressure: 'Druck (Meer)',
     pressure: 'Luftdruck vor Ort',
     fromSensor: 'Vom Sensor des Telefons',
     fromWeather: 'Aus den Wetterdaten',

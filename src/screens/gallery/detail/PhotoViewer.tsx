@@ -10,8 +10,8 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { IconAction } from '../../../components/IconAction'
 import type { StampedPhoto } from '../../../utils/stamp/photo'
-import { PHOTO_COLOURS } from '../photoColours'
-import { Thumbnail } from '../Thumbnail'
+import { PHOTO_COLORS } from '../../../context/palettes'
+import { Thumbnail } from '../../../components/Thumbnail'
 import { useViewerGestures, type Step } from './useViewerGestures'
 
 /** Leaves the caption in sight, which shows that the page scrolls. */
@@ -90,8 +90,8 @@ export function PhotoViewer({
             <IconAction
                 icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
                 label={t(`gallery.detail.${zoomed ? 'zoomOut' : 'zoomIn'}`)}
-                iconColor={PHOTO_COLOURS.ink}
-                containerColor={PHOTO_COLOURS.plate}
+                iconColor={PHOTO_COLORS.ink}
+                containerColor={PHOTO_COLORS.control}
                 style={styles.zoom}
                 onPress={() => {
                     toggleZoom({ x: width / 2, y: frame.height / 2 })
@@ -104,7 +104,7 @@ export function PhotoViewer({
 const styles = StyleSheet.create({
     frame: {
         overflow: 'hidden',
-        backgroundColor: PHOTO_COLOURS.ground,
+        backgroundColor: PHOTO_COLORS.ground,
         // Or a mouse would drag the browser's image and not the picture.
         pointerEvents: 'box-only',
     },

@@ -5,8 +5,8 @@ import { useAppTheme } from '../../../context/themes'
 import { useFileUri } from '../../../services/files/useFileUri'
 import { useFormats } from '../../../stores/formats'
 import type { StampedPhoto } from '../../../utils/stamp/photo'
-import { PHOTO_COLOURS } from '../photoColours'
-import { Thumbnail } from '../Thumbnail'
+import { PHOTO_COLORS } from '../../../context/palettes'
+import { Thumbnail } from '../../../components/Thumbnail'
 import { CheckMark } from './CheckMark'
 
 interface PhotoTileProps {
@@ -63,7 +63,7 @@ export function PhotoTile({
                     <Icon
                         source="image-off-outline"
                         size={32}
-                        color={PHOTO_COLOURS.ink}
+                        color={PHOTO_COLORS.ink}
                     />
                 ) : (
                     <Thumbnail photo={photo} fit="cover" />
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
         flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        backgroundColor: PHOTO_COLOURS.ground,
+        backgroundColor: PHOTO_COLORS.ground,
     },
     time: {
         position: 'absolute',
@@ -101,8 +101,8 @@ const styles = StyleSheet.create({
         left: 0,
         paddingHorizontal: 6,
         paddingVertical: 2,
-        color: PHOTO_COLOURS.ink,
-        backgroundColor: PHOTO_COLOURS.plate,
+        color: PHOTO_COLORS.ink,
+        backgroundColor: PHOTO_COLORS.plate,
     },
     mark: { position: 'absolute', top: 6, right: 6 },
 })

@@ -1,8 +1,8 @@
 import { Image, type ImageProps } from 'expo-image'
 import { StyleSheet } from 'react-native'
-import { useFileUri } from '../../services/files/useFileUri'
-import { thumbnailPath } from '../../services/photos/paths'
-import type { StampedPhoto } from '../../utils/stamp/photo'
+import { useFileUri } from '../services/files/useFileUri'
+import { thumbnailPath } from '../services/photos/paths'
+import type { StampedPhoto } from '../utils/stamp/photo'
 
 interface ThumbnailProps {
     readonly photo: StampedPhoto
