@@ -6,11 +6,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { AppThemeProvider } from '../../context/AppThemeProvider'
 import { loadFonts } from '../../context/fonts'
 import { launch } from '../../services/launch'
-import { warmUp } from './warmUp'
 import { useSettings } from '../../stores/settings'
 import { WelcomeScreen } from '../welcome/WelcomeScreen'
 import { NoticeBar } from './NoticeBar'
 import { StampStage } from './StampStage'
+import { warmUp } from './warmUp'
 
 void preventAutoHideAsync()
 
