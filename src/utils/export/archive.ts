@@ -1,5 +1,6 @@
-import { strToU8, Zip, ZipPassThrough } from 'fflate'
+import { strToU8, Zip, type ZipInputFile } from 'fflate'
 import type { StampedPhoto } from '../stamp/photo'
+import { crc32 } from './crc32'
 import { csvParts } from './csv'
 import { kmlParts } from './kml'
 import { entryDate, numberedNames } from './names'
@@ -7,8 +8,8 @@ import { exportRow, type ExportRow, type FileCheck } from './row'
 
 type Bytes = Uint8Array<ArrayBuffer>
 
-/** Without a JIT, the CRC-32 of this much takes about a frame. The screen gets its turn during each write. */
-const CHUNK_BYTES = 128 * 1024
+/** Larger chunks pile up as garbage between collections. The screen gets its turn during each write. */
+const CHUNK_BYTES = 64 * 1024
 
 export interface ArchiveIo {
     /** Of the file as it is now; null if it is gone. */
@@ -61,13 +62,20 @@ function openZip(write: ArchiveIo['write']) {
     return {
         async add(name: string, date: Date, source: Source) {
             // Stored as it is: a JPEG does not shrink.
-            const entry = new ZipPassThrough(name)
-            entry.mtime = date
+            const entry: ZipInputFile = {
+                filename: name,
+                mtime: date,
+                compression: 0,
+                size: 0,
+                crc: 0,
+            }
             zip.add(entry)
             for (let ended = false; !ended;) {
                 const bytes = await source()
                 ended = bytes.length === 0
-                entry.push(bytes, ended)
+                entry.size += bytes.length
+                entry.crc = crc32(bytes, entry.crc)
+                entry.ondata?.(null, bytes, ended)
                 await flush()
             }
         },

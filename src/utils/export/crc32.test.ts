@@ -1,0 +1,20 @@
+import fc from 'fast-check'
+import { crc32 as zlibCrc32 } from 'node:zlib'
+import { crc32 } from './crc32'
+
+it('agrees with zlib, wherever the bytes are split', () => {
+    fc.assert(
+        fc.property(
+            fc.uint8Array({ maxLength: 500, size: 'max' }),
+            fc.nat(500),
+            (bytes, split) => {
+                expect(
+                    crc32(
+                        bytes.subarray(split),
+                        crc32(bytes.subarray(0, split)),
+                    ),
+                ).toBe(zlibCrc32(bytes))
+            },
+        ),
+    )
+})
