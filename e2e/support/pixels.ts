@@ -1,6 +1,6 @@
 import sharp from 'sharp'
 
-export async function greyPixels(image) {
+async function greyPixels(image) {
     const { data, info } = await sharp(image)
         .greyscale()
         .raw()

@@ -2,7 +2,7 @@ const RADIANS = Math.PI / 180
 
 export const SEATTLE = { lat: 47.6, lon: -122.3 }
 /** East, north and up in µT: about the field in Seattle, with y to magnetic north. */
-export const SEATTLE_FIELD = [0, 19.2, -49.2]
+const SEATTLE_FIELD = [0, 19.2, -49.2]
 
 function turn([a, b], degrees) {
     const [sin, cos] = [

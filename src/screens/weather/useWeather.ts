@@ -12,7 +12,7 @@ import { distanceM } from '../../utils/geo/position'
 import { hasAged, isFromElsewhere } from '../../utils/weather/freshness'
 
 /** What stands between the user and current weather. */
-export type WeatherProblem = WeatherFailure | 'offline' | 'noAccess' | 'noFix'
+type WeatherProblem = WeatherFailure | 'offline' | 'noAccess' | 'noFix'
 
 /** The weather for the tab, refreshed when it opens if that is due. */
 export function useWeather(focused: boolean) {

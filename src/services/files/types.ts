@@ -1,12 +1,12 @@
 export type FileData = string | Uint8Array<ArrayBuffer>
 
 /** A URI that images and the system can load, valid until it is released. */
-export interface OpenUri {
+interface OpenUri {
     readonly uri: string
     readonly release: () => void
 }
 
-export interface FileWriter {
+interface FileWriter {
     readonly write: (bytes: Uint8Array<ArrayBuffer>) => Promise<void>
     readonly close: () => Promise<void>
 }

@@ -21,7 +21,7 @@ export type BarometerState =
     | { readonly status: 'starting' | 'missing' | 'silent'; readonly hPa: null }
 
 /** Android stops the sensor, without a word, whenever the app leaves the screen. */
-export const PRESSURE_EXPIRES_MS = 6000
+const PRESSURE_EXPIRES_MS = 6000
 
 /** From above the highest summit to below the deepest mine. */
 const PLAUSIBLE_HPA = { least: 200, most: 1600 }

@@ -16,7 +16,7 @@ export function listen(event, alive, callback) {
     return { remove: () => system.listeners.delete(listener) }
 }
 
-export function emit(event, value) {
+function emit(event, value) {
     for (const listener of [...system.listeners]) {
         if (listener.event === event && listener.alive())
             listener.callback(value)

@@ -1,4 +1,4 @@
-export const STANDARD_PRESSURE_HPA = 1013.25
+const STANDARD_PRESSURE_HPA = 1013.25
 
 /** The height at which the standard atmosphere has this pressure. */
 export function barometricAltitudeM(

@@ -32,7 +32,7 @@ const DELIMITERS = [',', ';', '\t', '|']
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i
 const NO_VALUE = /^(-|na|#?n\/a|nan|null|none)?$/i
 
-export class RecordingError extends Error {
+class RecordingError extends Error {
     constructor(line: number, problem: string) {
         super(`line ${line}: ${problem}`)
     }

@@ -1,15 +1,6 @@
 import { normaliseDegrees } from './position'
 
-export const COMPASS_POINTS = [
-    'N',
-    'NE',
-    'E',
-    'SE',
-    'S',
-    'SW',
-    'W',
-    'NW',
-] as const
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const
 export type CompassPoint = (typeof COMPASS_POINTS)[number]
 
 /** The nearest of the eight points of the compass. */

@@ -26,7 +26,7 @@ export interface Entry {
     readonly row: number
 }
 
-export const BANDS_PER_DEGREE = 20
+const BANDS_PER_DEGREE = 20
 export const BAND_COUNT = 180 * BANDS_PER_DEGREE
 export const LAT_STEPS_PER_DEGREE = BANDS_PER_DEGREE * BASE
 export const LON_STEPS_PER_DEGREE = 2000

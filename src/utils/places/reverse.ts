@@ -12,7 +12,7 @@ import {
 } from './placeIndex'
 
 /** Farther than this from any place, a position has no address. */
-export const ADDRESS_REACH_M = 50_000
+const ADDRESS_REACH_M = 50_000
 /** Around a section's centre, and around a town that the borders misplace, the place itself is trusted. */
 const CORE_M = 1500
 

@@ -43,9 +43,9 @@ export function searchPlaces(index: PlaceIndex, query: string): Place[] {
 
     for (let nameWords = words.length; nameWords > 0; nameWords--) {
         const isInArea = areaTest(index, words.slice(nameWords))
-        const hits = spellingsOf(words.slice(0, nameWords))
-            .flatMap((name) => findName(index, name))
-            .filter(isInArea)
+        const hits = spellingsOf(words.slice(0, nameWords)).flatMap((name) =>
+            findName(index, name, isInArea),
+        )
         if (hits.length > 0) return best(hits).map((hit) => placeAt(index, hit))
     }
     return []
@@ -64,12 +64,17 @@ function spellingsOf([first, ...rest]: string[]) {
     )
 }
 
-function findName(index: PlaceIndex, name: string): Hit[] {
+function findName(
+    index: PlaceIndex,
+    name: string,
+    isInArea: (entry: Entry) => boolean,
+): Hit[] {
     const hits: Hit[] = []
     index.keys.forEach((keys, band) => {
+        let at = keys.indexOf(name)
+        if (at === -1) return
         let row = 0
         let rowEnd = keys.indexOf(SEPARATOR)
-        let at = keys.indexOf(name)
         for (; at !== -1; at = keys.indexOf(name, at + 1)) {
             const before = at === 0 ? SEPARATOR : keys[at - 1]
             if (before !== ' ' && !isNameEdge(before)) continue
@@ -78,7 +83,9 @@ function findName(index: PlaceIndex, name: string): Hit[] {
                 row++
             }
 
-            const size = sizeOf(index, { band, row })
+            const entry = { band, row }
+            if (!isInArea(entry)) continue
+            const size = sizeOf(index, entry)
             const rank =
                 (size === SECTION_SIZE ? SECTION_RANK : size) +
                 bonus(before, keys[at + name.length])
