@@ -15,13 +15,21 @@ function fileToWrite(path: string): File {
 /** Much of expo-file-system is synchronous and throws; callers get a rejection either way. */
 const promised = <T>(step: () => T | Promise<T>) => Promise.resolve().then(step)
 
-async function put(path: string, data: FileData, append: boolean) {
+/** On a full disk `File.write` stops short in silence on Android, and can crash on iOS. A handle throws. */
+function openToWrite(path: string, mode: FileMode) {
     const file = fileToWrite(path)
-    const sizeBefore = append && file.exists ? file.size : 0
-    await file.write(data, { append })
-    // Android writes bytes with one channel call, which stops short on a full disk without an error.
-    if (typeof data !== 'string' && file.size !== sizeBefore + data.length) {
-        throw new Error(`Only a part of ${path} was written`)
+    if (!file.exists) file.create()
+    return file.open(mode)
+}
+
+async function put(path: string, data: FileData, mode: FileMode) {
+    const handle = openToWrite(path, mode)
+    try {
+        await handle.writeBytes(
+            typeof data === 'string' ? new TextEncoder().encode(data) : data,
+        )
+    } finally {
+        handle.close()
     }
 }
 
@@ -42,13 +50,18 @@ export const files: Files = {
             handle.close()
         }
     },
-    write: (path, data) => put(path, data, false),
-    append: (path, data) => put(path, data, true),
+    write: (path, data) => put(path, data, FileMode.Truncate),
+    append: (path, data) => put(path, data, FileMode.Append),
     openWriter: async (path) => {
-        await put(path, '', false)
+        const handle = await promised(() =>
+            openToWrite(path, FileMode.Truncate),
+        )
         return {
-            write: (bytes) => put(path, bytes, true),
-            close: () => Promise.resolve(),
+            write: (bytes) => handle.writeBytes(bytes),
+            close: () =>
+                promised(() => {
+                    handle.close()
+                }),
         }
     },
     move: (from, to) => files.adopt(fileAt(from).uri, to),

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto'
-import { Platform } from 'react-native'
 import { bytesAt, disk, freeBytes, makeFolders, pathOf } from '../phone/disk'
 import { step } from '../phone/faults'
 import { processGuard } from '../phone/world'
@@ -29,7 +28,21 @@ class Entry {
     }
 }
 
-export const FileMode = { ReadOnly: 'r' }
+export const FileMode = { ReadOnly: 'r', Append: 'wa', Truncate: 'wt' }
+
+function appendTo(path, bytes) {
+    const room = freeBytes()
+    const writeUpTo = (length) => {
+        disk.files.set(
+            path,
+            Buffer.concat([disk.files.get(path), bytes.subarray(0, length)]),
+        )
+        disk.bytesWritten += length
+    }
+    step(`write ${path}`, () => writeUpTo(bytes.length >> 1))
+    writeUpTo(Math.min(bytes.length, room))
+    if (bytes.length > room) throw new Error('ENOSPC (No space left on device)')
+}
 
 export class File extends Entry {
     get exists() {
@@ -42,8 +55,15 @@ export class File extends Entry {
         disk.reads.push(this.path)
         return new Uint8Array(bytesAt(this.uri))
     }
-    open() {
+    create() {
+        this.requireParent()
+        if (this.exists) throw new Error(`${this.uri} already exists`)
+        disk.files.set(this.path, Buffer.alloc(0))
+    }
+    open(mode) {
         bytesAt(this.uri)
+        if (mode === FileMode.Truncate)
+            disk.files.set(this.path, Buffer.alloc(0))
         const readAll = () => this.bytes()
         return {
             offset: 0,
@@ -53,6 +73,7 @@ export class File extends Entry {
                 this.offset += bytes.length
                 return bytes
             },
+            writeBytes: async (bytes) => appendTo(this.path, bytes),
             close: () => undefined,
         }
     }
@@ -63,26 +84,6 @@ export class File extends Entry {
         return createHash(algorithm.replace('-', ''))
             .update(bytesAt(this.uri))
             .digest('hex')
-    }
-    async write(content, { append = false } = {}) {
-        this.requireParent()
-        const kept = (append && disk.files.get(this.path)) || Buffer.alloc(0)
-        const bytes = Buffer.from(content)
-        const room = freeBytes() + this.size - kept.length
-        const writeUpTo = (length) => {
-            disk.files.set(
-                this.path,
-                Buffer.concat([kept, bytes.subarray(0, length)]),
-            )
-            disk.bytesWritten += length
-        }
-        step(`write ${this.path}`, () => writeUpTo(bytes.length >> 1))
-        writeUpTo(Math.min(bytes.length, room))
-        // Android's single channel write of bytes stops short without an error.
-        const silent =
-            Platform.OS === 'android' && typeof content !== 'string' && room > 0
-        if (bytes.length > room && !silent)
-            throw new Error('ENOSPC (No space left on device)')
     }
     async move(to, { overwrite = false } = {}) {
         const bytes = bytesAt(this.uri)
