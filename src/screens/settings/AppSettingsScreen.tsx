@@ -17,7 +17,7 @@ import { StampSettings } from './StampSettings'
 
 const EXAMPLE_POSITION = { lat: 45.976389, lon: 7.658611 }
 
-export function SettingsScreen() {
+export function AppSettingsScreen() {
     const { t } = useTranslation()
     const formats = useFormats()
     const { saveToLibrary } = useSettings()

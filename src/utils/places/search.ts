@@ -14,6 +14,8 @@ import {
 const MAX_RESULTS = 20
 const MAX_WORDS = 8
 const MIN_NAME_LENGTH = 2
+/** A shorter name must be a whole word, as in "Au, Austria": too many places start with any two letters. */
+const MIN_PREFIX_LENGTH = 3
 /** Shorter, and "Que" would find every "Qu". */
 const MIN_UMLAUT_NAME_LENGTH = 4
 
@@ -70,6 +72,7 @@ function findName(
     isInArea: (entry: Entry) => boolean,
 ): Hit[] {
     const hits: Hit[] = []
+    const mayGoOn = name.length >= MIN_PREFIX_LENGTH
     index.keys.forEach((keys, band) => {
         let at = keys.indexOf(name)
         if (at === -1) return
@@ -77,7 +80,9 @@ function findName(
         let rowEnd = keys.indexOf(SEPARATOR)
         for (; at !== -1; at = keys.indexOf(name, at + 1)) {
             const before = at === 0 ? SEPARATOR : keys[at - 1]
-            if (before !== ' ' && !isNameEdge(before)) continue
+            if (!isWordEdge(before)) continue
+            const after = keys[at + name.length]
+            if (!mayGoOn && !isWordEdge(after)) continue
             while (rowEnd < at) {
                 rowEnd = keys.indexOf(SEPARATOR, rowEnd + 1)
                 row++
@@ -88,7 +93,7 @@ function findName(
             const size = sizeOf(index, entry)
             const rank =
                 (size === SECTION_SIZE ? SECTION_RANK : size) +
-                bonus(before, keys[at + name.length])
+                bonus(before, after)
             hits.push({ band, row, rank })
         }
     })
@@ -97,6 +102,12 @@ function findName(
 
 function isNameEdge(character: string) {
     return character === SEPARATOR || character === ALIAS_MARK
+}
+
+function isWordEdge(character: string) {
+    return (
+        character === ' ' || character === SEPARATOR || character === ALIAS_MARK
+    )
 }
 
 function bonus(before: string, after: string) {

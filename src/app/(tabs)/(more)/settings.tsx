@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '../../../screens/settings/SettingsScreen'
+export { AppSettingsScreen as default } from '../../../screens/settings/AppSettingsScreen'
