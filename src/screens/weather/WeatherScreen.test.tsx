@@ -189,8 +189,8 @@ it('allows one manual refresh in 30 s, and says how long to wait', async () => {
 })
 
 it('says how far away stale weather is from', async () => {
-    await openWeather()
-    setOnline(false)
+    const { act } = await openWeather()
+    await act(() => setOnline(false))
     gps.at = { ...SEATTLE, lat: 48.6 }
     const { shows } = await openWeather()
     expect(shows(/111 km from here/)).toBe(true)

@@ -48,7 +48,8 @@ export async function takePhoto(camera: CameraView, lens: Lens): Promise<void> {
     try {
         await oneAtATime(() => shoot(camera, lens))
     } catch (error) {
-        void logError(error)
+        // Awaited, so that on a full disk its own complaint does not replace this one.
+        await logError(error)
         showNotice(
             t((await isDiskFull()) ? 'camera.diskFull' : 'camera.shotFailed'),
         )

@@ -33,8 +33,8 @@ async function work() {
         .catch(() => stamp(id, true))
         .then(
             () => [],
-            (error: unknown) => {
-                void logError(error)
+            async (error: unknown) => {
+                await logError(error)
                 return [id]
             },
         )
