@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native'
 import { FONTS } from '../context/fonts'
 import { PHOTO_COLORS } from '../context/palettes'
 import type { StampCorner } from '../utils/stamp/fields'
-import type { Size } from '../utils/stamp/jpeg'
+import type { Size } from '../utils/size'
 
 /** Of the picture's short side. The longest line of digits then fills four fifths of it, and never wraps. */
 const TEXT_SIZE = 0.035

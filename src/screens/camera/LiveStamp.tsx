@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { Stamp } from '../../components/Stamp'
 import { useAddress } from '../../services/addresses/addresses'
 import { describeMoment } from '../../services/capture/facts'
@@ -9,7 +9,7 @@ import { useLocationState } from '../../stores/location'
 import { useSettings } from '../../stores/settings'
 import type { Lens } from '../../utils/heading/lensDirection'
 import { holdingTurn, type Turn } from '../../utils/stamp/holding'
-import type { Size } from '../../utils/stamp/jpeg'
+import type { Size } from '../../utils/size'
 
 function useCurrentSecond() {
     const [now, setNow] = useState(Date.now)
@@ -33,7 +33,10 @@ function useHoldingTurn() {
         () =>
             watchHeading(() => {
                 const sample = recentSamples().at(-1)
-                setTurn((last) => (sample && holdingTurn(sample.up)) ?? last)
+                setTurn(
+                    (last) =>
+                        (sample && holdingTurn(sample.up, Platform.OS)) ?? last,
+                )
             }),
         [],
     )

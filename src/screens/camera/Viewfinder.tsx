@@ -3,6 +3,7 @@ import { useRef, useState, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
     Animated,
+    Platform,
     StyleSheet,
     useWindowDimensions,
     View,
@@ -16,12 +17,14 @@ import {
     type CameraTraits,
 } from '../../services/capture/cameraTraits'
 import type { Lens } from '../../utils/heading/lensDirection'
-import type { Size } from '../../utils/stamp/jpeg'
+import type { Size } from '../../utils/size'
 import type { Light } from './LightButton'
 import { LiveStamp } from './LiveStamp'
 
 /** Spreading the fingers to twice their distance goes a sixth of the way to the longest zoom. */
 const ZOOM_PER_PINCH = 0.25
+/** Android multiplies the value by the lens's longest zoom, usually about 10, so its first tenth does nothing. */
+const LEAST_ZOOM = Platform.OS === 'android' ? 0.1 : 0
 
 interface ViewfinderProps {
     readonly cameraRef: Ref<CameraView>
@@ -77,7 +80,7 @@ export function Viewfinder({
                         style={StyleSheet.absoluteFill}
                         facing={lens}
                         ratio="4:3"
-                        zoom={zoom}
+                        zoom={zoom && LEAST_ZOOM + (1 - LEAST_ZOOM) * zoom}
                         flash={light === 'flash' ? 'on' : 'off'}
                         enableTorch={light === 'torch'}
                         animateShutter={false}

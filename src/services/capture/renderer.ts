@@ -1,7 +1,7 @@
 import type { ImageProps } from 'expo-image'
 import { PixelRatio, Platform, type ViewInstance } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
-import type { Size } from '../../utils/stamp/jpeg'
+import type { Size } from '../../utils/size'
 import { decode } from './decode'
 
 export interface Picture extends Size {

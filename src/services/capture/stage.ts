@@ -1,7 +1,7 @@
 import type { ViewInstance } from 'react-native'
 import { create } from 'zustand'
 import type { StampCorner } from '../../utils/stamp/fields'
-import type { Size } from '../../utils/stamp/jpeg'
+import type { Size } from '../../utils/size'
 import type { Picture } from './renderer'
 
 /** What the off-screen stage is to draw. */

@@ -1,9 +1,6 @@
 // These run on the UI thread, while a finger is down.
 
-export interface Size {
-    readonly width: number
-    readonly height: number
-}
+import type { Size } from '../size'
 
 /** A picture's scale, and how far its centre lies from the centre of its frame. */
 export interface Zoom {

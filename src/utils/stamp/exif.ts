@@ -1,6 +1,6 @@
 import { formatOffset, wallClock } from '../format/dates'
 import type { DisclosedFacts } from './facts'
-import type { Size } from './jpeg'
+import type { Size } from '../size'
 import {
     byte,
     long,

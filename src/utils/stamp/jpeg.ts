@@ -1,7 +1,4 @@
-export interface Size {
-    readonly width: number
-    readonly height: number
-}
+import type { Size } from '../size'
 
 const START_OF_IMAGE = 0xffd8
 const END_OF_IMAGE = 0xffd9

@@ -11,12 +11,8 @@ import {
     withTiming,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import {
-    keepInFrame,
-    WHOLE_PICTURE,
-    zoomAt,
-    type Size,
-} from '../../../utils/gallery/zoom'
+import { keepInFrame, WHOLE_PICTURE, zoomAt } from '../../../utils/gallery/zoom'
+import type { Size } from '../../../utils/size'
 
 const DOUBLE_TAP_SCALE = 3
 /** How far a finger goes before it is taken for a swipe or for a scroll of the page. */
