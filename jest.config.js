@@ -55,6 +55,8 @@ const phone = (platform) => ({
 module.exports = {
     // The first test to open the app also compiles it, which takes minutes on a cold cache and two cores.
     testTimeout: 300_000,
+    // The default leaves one core idle, which is half of a small machine.
+    maxWorkers: '100%',
     projects: [
         {
             displayName: 'pure',
