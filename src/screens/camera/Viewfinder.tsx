@@ -63,6 +63,7 @@ export function Viewfinder({
             )
         },
     })
+    const lensZoom = zoom > 0 ? LEAST_ZOOM + (1 - LEAST_ZOOM) * zoom : 0
     const width = Math.min(room.width, room.height * aspect)
     const frame = { width, height: width / aspect }
 
@@ -80,7 +81,7 @@ export function Viewfinder({
                         style={StyleSheet.absoluteFill}
                         facing={lens}
                         ratio="4:3"
-                        zoom={zoom && LEAST_ZOOM + (1 - LEAST_ZOOM) * zoom}
+                        zoom={lensZoom}
                         flash={light === 'flash' ? 'on' : 'off'}
                         enableTorch={light === 'torch'}
                         animateShutter={false}
